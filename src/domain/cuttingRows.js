@@ -44,7 +44,7 @@ function buildBaseWeaverRow(design) {
     stage: 'baseWeavers',
     sizeId: size.id,
     rodCount: roundUpToMultiple(usage, BASE_WEAVER_MULTIPLE),
-    weaveName: structure.name,
+    weaveName: structure.nameInSentence,
   };
 }
 
@@ -55,7 +55,6 @@ function buildStakeRow(design, rodCount) {
     sizeId: getStakeSize(design).id,
     rodCount,
     isPieced: isPiecingRequired(design),
-    requiredLengthMm: stakeLengthMm,
     shortfallMm: calculateShortfall(design, stakeLengthMm),
   };
 }
@@ -67,7 +66,7 @@ function buildWaleRow(design, { stage, roundCount, perimeterMm }) {
     sizeId: getWeaverSize(design).id,
     rodCount: roundUpToMultiple(usage, WALE_ROD_MULTIPLE),
     roundCount,
-    weaveName: WALE_STRUCTURE.name,
+    weaveName: WALE_STRUCTURE.nameInSentence,
   };
 }
 
@@ -79,7 +78,7 @@ function buildSidingRow(design, rodCount) {
     sizeId: getWeaverSize(design).id,
     rodCount,
     roundCount: design.rounds,
-    weaveName: isInSets ? structure.setWeave.name : structure.name,
+    weaveName: (isInSets ? structure.setWeave : structure).nameInSentence,
     setCount: isInSets ? rodCount / countRodsPerSet(design) : null,
   };
 }

@@ -18,6 +18,13 @@ function getAspectRatio(design) {
   return design.form === 'square' ? design.squareAspectRatio : 1;
 }
 
+/** diameterMm is the mean of the length and the width. */
+export function calculateBaseSize(design) {
+  const aspectRatio = getAspectRatio(design);
+  const baseWidthMm = (2 * design.diameterMm) / (1 + aspectRatio);
+  return { baseLengthMm: baseWidthMm * aspectRatio, baseWidthMm };
+}
+
 export function calculatePerimeters({ form, diameterMm, flareMm }) {
   const basePerimeterMm = calculatePerimeter(form, diameterMm);
   const rimPerimeterMm = calculatePerimeter(form, diameterMm + flareMm);
@@ -39,8 +46,6 @@ export function calculateSidingHeight(design) {
 
 /** Only sidingHeightMm is rounded. */
 export function calculateDimensions(design) {
-  const aspectRatio = getAspectRatio(design);
-  const baseWidthMm = (2 * design.diameterMm) / (1 + aspectRatio);
   const { basePerimeterMm, rimPerimeterMm } = calculatePerimeters(design);
 
   const waleRoundHeightMm = getWeaverSize(design).buttDiameterMm * WALE_STRUCTURE.rowHeightFactor;
@@ -50,8 +55,7 @@ export function calculateDimensions(design) {
   const borderHeightMm = BORDER_HEIGHT_FACTOR * getStakeSize(design).buttDiameterMm;
 
   return {
-    baseLengthMm: baseWidthMm * aspectRatio,
-    baseWidthMm,
+    ...calculateBaseSize(design),
     basePerimeterMm,
     rimPerimeterMm,
     upsettHeightMm,
