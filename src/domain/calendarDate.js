@@ -1,0 +1,14 @@
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Returns the local day as `YYYY-MM-DD`, a format that compares correctly as a string. */
+export function toCalendarDate(date) {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** Returns the local start of a `YYYY-MM-DD` day, or null. `new Date(text)` would assume UTC. */
+export function parseCalendarDate(text) {
+  const date = parseISO(text ?? '');
+  return isValid(date) && toCalendarDate(date) === text ? date : null;
+}

@@ -1,0 +1,24 @@
+export const ERROR_CODES = {
+  cameraUnavailable: 'cameraUnavailable',
+  diskFull: 'diskFull',
+  invalidInput: 'invalidInput',
+  newerDatabase: 'newerDatabase',
+  notFound: 'notFound',
+  photoLimitReached: 'photoLimitReached',
+  unreadablePhoto: 'unreadablePhoto',
+};
+
+/** Screens choose their text by `code`; `message` is for developers. */
+export class AppError extends Error {
+  constructor(code, message, cause) {
+    super(message, { cause });
+    this.name = 'AppError';
+    this.code = code;
+  }
+}
+
+export function assertValid(parameterName, validationMessage) {
+  if (validationMessage !== null) {
+    throw new AppError(ERROR_CODES.invalidInput, `Invalid ${parameterName}: ${validationMessage}`);
+  }
+}

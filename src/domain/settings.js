@@ -1,0 +1,1 @@
+export const DEFAULT_SETTINGS = { haptics: true, units: 'mm', appearance: 'system' };

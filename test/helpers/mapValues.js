@@ -1,0 +1,5 @@
+export function mapValues(object, transformValue) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, transformValue(value, key)]),
+  );
+}
