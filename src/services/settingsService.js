@@ -1,0 +1,37 @@
+import { DEFAULT_SETTINGS } from '../domain/settings';
+import { deletePendingFiles, listPendingFileUris } from './photoFileService';
+
+export async function getSettings({ storage }) {
+  return { ...DEFAULT_SETTINGS, ...(await storage.settings.get()) };
+}
+
+export function updateSettings({ storage }, changes) {
+  return storage.runTransaction(async (transaction) => {
+    const settings = { ...(await getSettings({ storage: transaction })), ...changes };
+    await transaction.settings.put(settings);
+    return settings;
+  });
+}
+
+async function deleteAllRecords(transaction) {
+  await transaction.pendingFileDeletions.putForAllPhotos();
+  await transaction.photos.clear();
+  await transaction.projects.clear();
+  await transaction.favourites.clear();
+  await transaction.benchState.delete();
+  await transaction.settings.delete();
+  await transaction.projectDraft.delete();
+  await transaction.pendingPhotoPick.delete();
+  return listPendingFileUris(transaction);
+}
+
+/**
+ * Also rejects when the records are deleted but their remains in the database file or the cache
+ * are not. Calling it again is safe.
+ */
+export async function deleteAllData(adapters) {
+  const { storage, photoSource } = adapters;
+  const fileUris = await storage.runTransaction(deleteAllRecords);
+  await deletePendingFiles(adapters, fileUris);
+  await Promise.all([photoSource.clearCache(), storage.compact()]);
+}
