@@ -1,0 +1,17 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { BasketSvg } from './BasketSvg';
+import { areDesignsEqual, normalizeDesign } from '../../domain/design';
+
+/** Decorative. design may be a stored project whose ids this version does not know. */
+export const BasketThumbnail = memo(
+  function BasketThumbnail({ design, size }) {
+    return (
+      <View aria-hidden>
+        <BasketSvg design={normalizeDesign(design)} width={size} height={size} />
+      </View>
+    );
+  },
+  (previous, next) => previous.size === next.size && areDesignsEqual(previous.design, next.design),
+);

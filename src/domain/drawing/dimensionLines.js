@@ -1,0 +1,97 @@
+import { createPolyline, createVertex, joinSubpaths } from './pathData';
+import { measureBounds } from './sampling';
+import { createScene } from './scene';
+import { getRulingPoint } from './surface';
+import { describeBaseSize } from '../descriptions/design';
+import { calculateBaseSize, calculateSidingHeight } from '../dimensions';
+import { formatLength } from '../length';
+import { clampToRange } from '../numbers';
+
+export const LABEL_METRICS = { fontSize: 17, lineHeight: 18 };
+
+// An upper bound for the annotation font at LABEL_METRICS.fontSize.
+const CHARACTER_WIDTH = 7.4;
+const LABEL_PADDING = 4;
+const TICK_RADIUS = 3.5;
+const LINE_OFFSET = 11;
+const MIN_LINE_LENGTH = 10;
+const BOTTOM_INSET = 16;
+
+function createLabel(lines) {
+  const characterCount = Math.max(...lines.map((line) => line.length));
+  return {
+    text: lines.join('\n'),
+    width: Math.ceil(characterCount * CHARACTER_WIDTH) + 2 * LABEL_PADDING,
+    height: lines.length * LABEL_METRICS.lineHeight,
+  };
+}
+
+function positionLabel({ text, width, height }, left, centreY, maxBottom) {
+  const top = clampToRange(centreY - height / 2, { min: 0, max: maxBottom - height });
+  return { text, frame: { left, top, width, height } };
+}
+
+function createLine(startX, startY, endX, endY) {
+  return createPolyline([createVertex(startX, startY), createVertex(endX, endY)]);
+}
+
+export function formatBaseSize(design, units) {
+  const { baseLengthMm, baseWidthMm } = calculateBaseSize(design);
+  const isCircular = design.form !== 'square' && baseLengthMm === baseWidthMm;
+  return isCircular ? formatLength(design.diameterMm, units) : describeBaseSize(design, units);
+}
+
+// The label interrupts the line, or precedes a line that is too short for it.
+function layOutBaseDimension(scene, label, canvas) {
+  const { left, right, bottom } = measureBounds(scene.wall);
+  const y = bottom + LINE_OFFSET;
+  const armLength = (right - left - label.width) / 2;
+  const isInline = armLength >= MIN_LINE_LENGTH || left < label.width;
+  const ticks = [left, right].map((x) => createLine(x, y - TICK_RADIUS, x, y + TICK_RADIUS));
+  const lines = isInline
+    ? [createLine(left, y, left + armLength, y), createLine(right - armLength, y, right, y)]
+    : [createLine(left, y, right, y)];
+  return {
+    lines: isInline && armLength < 0 ? [] : [...ticks, ...lines],
+    label: positionLabel(label, isInline ? left + armLength : left - label.width, y, canvas.height),
+  };
+}
+
+function layOutSidingDimension({ wall, shape, bounds }, label, maxBottom) {
+  const edge = wall.reduce((rightmost, ruling) => (ruling.x > rightmost.x ? ruling : rightmost));
+  const { startMm, endMm } = shape.bands.siding;
+  const [bottom, top] = [startMm, endMm].map((heightMm) => getRulingPoint(edge, heightMm).y);
+  const x = bounds.right + LINE_OFFSET;
+  const ticks = [top, bottom].map((y) => createLine(x - TICK_RADIUS, y, x + TICK_RADIUS, y));
+  return {
+    lines: [...ticks, createLine(x, top, x, bottom)],
+    label: positionLabel(label, x + TICK_RADIUS, (top + bottom) / 2, maxBottom),
+  };
+}
+
+function positionRimLabel({ wall, shape, bounds }, label, maxBottom) {
+  const rim = measureBounds(wall.map((ruling) => getRulingPoint(ruling, shape.wallHeightMm)));
+  return positionLabel(label, bounds.left - label.width, (rim.top + rim.bottom) / 2, maxBottom);
+}
+
+/** Returns the lines, their labels, and the insets with which to draw the basket between them. */
+export function layOutDimensions(design, canvas, units) {
+  const sidingLabel = createLabel(['siding', formatLength(calculateSidingHeight(design), units)]);
+  const rimLabel = createLabel(['rim', formatLength(design.diameterMm + design.flareMm, units)]);
+  const hasFlare = design.flareMm !== 0;
+  const insets = {
+    left: hasFlare ? rimLabel.width : 0,
+    right: LINE_OFFSET + TICK_RADIUS + sidingLabel.width,
+    bottom: BOTTOM_INSET,
+  };
+  const scene = createScene(design, { ...canvas, insets });
+  const base = layOutBaseDimension(scene, createLabel([formatBaseSize(design, units)]), canvas);
+  const maxBottom = base.label.frame.top;
+  const siding = layOutSidingDimension(scene, sidingLabel, maxBottom);
+  const rimLabels = hasFlare ? [positionRimLabel(scene, rimLabel, maxBottom)] : [];
+  return {
+    insets,
+    d: joinSubpaths([...base.lines, ...siding.lines]),
+    labels: [base.label, siding.label, ...rimLabels],
+  };
+}
