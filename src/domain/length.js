@@ -22,7 +22,7 @@ const LENGTH_UNITS = [
 ];
 
 const QUANTITY_PATTERN = /^([^a-z'"]+)(?:([a-z'"]+)\.?)?$/;
-const FEET_AND_INCHES_PATTERN = /^(\d+) ?(?:ft\.?|foot|feet|')[ ,-]*([^ ,.+-].*)$/;
+const FEET_AND_INCHES_PATTERN = /^(\d+) ?(?:ft\.?|foot|feet|')[ ,-]*([^ ,.+'-].*)$/;
 
 function parseQuantity(text, defaultUnitName, allowedUnits) {
   const match = QUANTITY_PATTERN.exec(text);

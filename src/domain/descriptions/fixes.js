@@ -17,7 +17,10 @@ function describeStakeChange(design, fix) {
   }
   const stakes = fix.stakes ? `${fix.stakes} stakes of ${size.label}` : `${size.label} stakes`;
   const rods = fix.weaverSizeId ? `${stakes} and weavers` : stakes;
-  return { shortLabel: `Use ${size.label}`, label: `Use ${rods}${suffix}` };
+  return {
+    shortLabel: fix.stakes ? `${fix.stakes} of ${size.label}` : `Use ${size.label}`,
+    label: `Use ${rods}${suffix}`,
+  };
 }
 
 function describeResize(part, currentMm, nextMm, units) {

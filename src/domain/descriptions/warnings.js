@@ -52,7 +52,7 @@ const WARNING_TEXTS = {
     tone: 'warning',
     reason: 'Rods too short for this basket',
     explanation:
-      'Each stake has to reach into the base, up the side and on through the border. These rods would run out, and you would have to piece in new ones.',
+      'Each stake has to reach into the base, up the side and on through the border. A rod’s thin tip is too weak to count, so these would run out and you would have to piece in new ones.',
     advice: 'Try longer stakes, fewer rounds, a smaller base or a lighter border.',
   },
   thickWeavers: {
@@ -90,8 +90,9 @@ const REASON_FORMATTERS = {
   },
   shortStakes: (design, units) => {
     const { stakeLengthMm, stickLengthMm } = calculateRequiredLengths(design);
-    const limit = formatLength(getStakeSize(design).usableLengthMm, units);
-    return `${stickLengthMm > stakeLengthMm ? 'Base sticks' : 'Stakes'} need over ${limit}`;
+    return stickLengthMm > stakeLengthMm
+      ? `Base sticks need ${formatLength(stickLengthMm, units)}`
+      : `Stakes need ${formatLength(stakeLengthMm, units)} of sound rod`;
   },
   thickWeavers: (design) =>
     `${getWeaverSize(design).label} weavers on ${getStakeSize(design).label} stakes`,
