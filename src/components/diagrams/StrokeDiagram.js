@@ -1,0 +1,69 @@
+import { useMemo, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { calculateStrokeLayout } from '../../domain/diagrams/strokeLayout';
+import { buildStrokeModel } from '../../domain/diagrams/strokeModel';
+import { buildStrokeScene } from '../../domain/diagrams/strokeScene';
+import { spacing } from '../../styles/metrics';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { DiagramCanvas } from './DiagramCanvas';
+import { StepCaption } from './StepCaption';
+
+const STEP_BUTTON_HEIGHT = 60;
+
+export function StrokeDiagram({ technique }) {
+  const [stepIndex, setStepIndex] = useState(0);
+  const model = useMemo(() => buildStrokeModel(technique), [technique]);
+  const layout = useMemo(() => calculateStrokeLayout(model), [model]);
+  const scene = useMemo(
+    () => buildStrokeScene(model, layout, stepIndex),
+    [model, layout, stepIndex],
+  );
+
+  const { steps } = model;
+  const firstRepeatIndex = steps.findIndex(({ isRepeat }) => isRepeat);
+  const isFirstStep = stepIndex === 0;
+  const isLastStep = stepIndex === steps.length - 1;
+
+  function showStep(index) {
+    setStepIndex(index);
+    AccessibilityInfo.announceForAccessibility(steps[index].caption);
+  }
+
+  const repeatAction = { label: 'Go to repeat', onPress: () => showStep(firstRepeatIndex) };
+  return (
+    <Card title={technique.name} action={firstRepeatIndex > 1 ? repeatAction : undefined}>
+      <DiagramCanvas
+        scene={scene}
+        description={`${technique.name} on numbered stakes, from the side and from above`}
+      />
+      <Text preset="overline" color="textSecondary" style={styles.counter}>
+        {`Step ${stepIndex + 1} of ${steps.length} · ${steps[stepIndex].isRepeat ? 'Repeat' : 'Start'}`}
+      </Text>
+      <StepCaption steps={steps} stepIndex={stepIndex} />
+      <ButtonRow>
+        <Button
+          label="Previous"
+          variant="secondary"
+          disabled={isFirstStep}
+          onPress={() => showStep(stepIndex - 1)}
+          style={[styles.button, isFirstStep && styles.disabled]}
+        />
+        <Button
+          label={isLastStep ? 'Again' : 'Next'}
+          onPress={() => showStep(isLastStep ? firstRepeatIndex : stepIndex + 1)}
+          style={styles.button}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { marginBottom: -spacing.sm },
+  button: { minHeight: STEP_BUTTON_HEIGHT },
+  disabled: { opacity: 0.45 },
+});

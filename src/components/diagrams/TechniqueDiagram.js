@@ -1,0 +1,23 @@
+import { memo } from 'react';
+
+import { findTechnique } from '../../content/techniques';
+import { findFigure } from '../../domain/diagrams/diagramLookup';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { DiagramCanvas } from './DiagramCanvas';
+import { StrokeDiagram } from './StrokeDiagram';
+
+/** Renders nothing for a term that has no diagram. */
+export const TechniqueDiagram = memo(function TechniqueDiagram({ termId }) {
+  const technique = findTechnique(termId);
+  if (technique) return <StrokeDiagram key={termId} technique={technique} />;
+
+  const figure = findFigure(termId);
+  if (!figure) return null;
+  return (
+    <Card title={figure.name}>
+      <DiagramCanvas scene={figure.buildScene()} description={`Labelled drawing: ${figure.name}`} />
+      <Text>{figure.caption}</Text>
+    </Card>
+  );
+});

@@ -1,0 +1,182 @@
+import { SIDE_LAYERS, STAKE_FOOT_HEIGHT } from './geometry/rodNodes';
+import {
+  addTangentAngles,
+  buildRodPieces,
+  buildStraightRod,
+  flattenPieces,
+  formatCircle,
+  formatPoint,
+  getToneKey,
+  movePoint,
+  OUTLINE_WIDTH,
+} from './rodShapes';
+import { createStakeRod } from './steps/borderSteps';
+import { SCENE_WIDTH } from './strokeLayout';
+import { listVisibleStakes, locateRods } from './strokeModel';
+import { buildWovenGround } from './wovenGround';
+
+const GROUND_ROW_COUNT = 4;
+const TOPMOST_LAYER = 100;
+const ARROW = { gap: 2.5, length: 9, maxHalfWidth: 5.5 };
+const ROD_TAG_RADIUS = 9;
+const STAKE_TAG_RADIUS = 11;
+const TEXT_INSET = 12;
+
+function buildArrow(tip, tipRadius) {
+  const halfWidth = Math.min(tipRadius, ARROW.maxHalfWidth);
+  const base = movePoint(tip, tipRadius + ARROW.gap);
+  const corners = [
+    movePoint(base, 0, halfWidth),
+    movePoint(base, ARROW.length),
+    movePoint(base, 0, -halfWidth),
+  ];
+  return { d: `M${corners.map(formatPoint).join('L')}Z`, fill: 'working' };
+}
+
+// A border tags only its working rod: a row of rod numbers would be read as stake numbers.
+function shouldTagRod({ rod, end, isWorking }) {
+  const isEndOutside = end === 'outside' || end === 'finished';
+  return Boolean(rod.label) && isEndOutside && (isWorking || rod.origin !== 'stake');
+}
+
+function drawRod({ rod, end, isWorking }, points, rodWidth) {
+  const tone = getToneKey(rod.toneIndex);
+  const tip = addTangentAngles(points).at(-1);
+  const hasTag = shouldTagRod({ rod, end, isWorking });
+  const markers = [];
+  if (isWorking) markers.push(buildArrow(tip, hasTag ? ROD_TAG_RADIUS : rodWidth * 0.6));
+  if (hasTag) {
+    const colors = isWorking
+      ? { fill: 'working', stroke: 'working' }
+      : { fill: 'tag', stroke: tone };
+    markers.push({ d: formatCircle(tip, ROD_TAG_RADIUS), strokeWidth: 1.5, ...colors });
+  }
+  const label = { text: rod.label, x: tip.x, y: tip.y, variant: isWorking ? 'workingTag' : 'tag' };
+  return {
+    pieces: [
+      ...buildRodPieces(points, { tone, width: rodWidth }),
+      { layer: TOPMOST_LAYER, shapes: markers },
+    ],
+    labels: hasTag ? [label] : [],
+  };
+}
+
+function drawView(backgroundPieces, drawnRods) {
+  return {
+    shapes: flattenPieces([...backgroundPieces, ...drawnRods.flatMap(({ pieces }) => pieces)]),
+    labels: drawnRods.flatMap(({ labels }) => labels),
+  };
+}
+
+function drawSideView({ rods, uprights, stakes, getX, rodWidth, layout }) {
+  const getY = (height) => layout.sideOriginY - height * layout.rodPitch;
+  const uprightPieces = uprights.map(({ x, tone }) =>
+    buildStraightRod(
+      { x, y: getY(STAKE_FOOT_HEIGHT) },
+      { x, y: getY(layout.stakeHeight) },
+      { layer: SIDE_LAYERS.stake, tone, width: rodWidth },
+    ),
+  );
+  const ground = buildWovenGround({
+    stakeXs: [stakes[0] - 1, ...stakes, stakes.at(-1) + 1].map(getX),
+    topY: getY(0),
+    rowCount: GROUND_ROW_COUNT,
+    rowHeight: layout.rodPitch * 0.75,
+    phase: stakes[0],
+  });
+  const projectNode = (node) => ({
+    ...node,
+    x: getX(node.position),
+    y: getY(node.height),
+    layer: node.sideLayer,
+  });
+  return drawView(
+    [...uprightPieces, { layer: SIDE_LAYERS.ground, shapes: [ground] }],
+    rods.map((trace) => drawRod(trace, trace.nodes.map(projectNode), rodWidth)),
+  );
+}
+
+function drawTopView({ rods, uprights, getX, rodWidth, layout }) {
+  const getY = (depth) => layout.topOriginY + depth * layout.rodPitch;
+  const crossSections = uprights.flatMap(({ x, tone }) => [
+    {
+      d: formatCircle({ x, y: getY(0) }, rodWidth * 0.62),
+      fill: tone,
+      stroke: 'outline',
+      strokeWidth: OUTLINE_WIDTH,
+    },
+    { d: formatCircle({ x, y: getY(0) }, rodWidth * 0.16), fill: 'outline' },
+  ]);
+  const projectNodes = (nodes) =>
+    nodes
+      .filter(({ topLayer }) => topLayer !== undefined)
+      .map((node) => ({
+        ...node,
+        x: getX(node.position),
+        y: getY(node.depth),
+        layer: node.topLayer,
+      }));
+  return drawView(
+    [{ layer: TOPMOST_LAYER, shapes: crossSections }],
+    rods.flatMap((trace) => {
+      const points = projectNodes(trace.nodes);
+      return points.length > 0 ? drawRod(trace, points, rodWidth) : [];
+    }),
+  );
+}
+
+// One row of numbers serves both views. The stakes that the working rod passes are ringed.
+function drawAnnotations({ rods, stakes, getX, layout }) {
+  const { numberY, topHeadingY, topOriginY, height } = layout;
+  const workingPasses = rods.flatMap(({ passes }) => passes.filter(({ isWorking }) => isWorking));
+  const rings = stakes
+    .filter((stake) => workingPasses.some((pass) => pass.stake === stake))
+    .map((stake) => formatCircle({ x: getX(stake), y: numberY }, STAKE_TAG_RADIUS));
+  const guides = stakes.map(
+    (stake) => `M${formatPoint({ x: getX(stake), y: topHeadingY + 20 })}V${Math.round(topOriginY)}`,
+  );
+  const [left, right] = [
+    { x: TEXT_INSET, anchor: 'start', variant: 'note' },
+    { x: SCENE_WIDTH - TEXT_INSET, anchor: 'end', variant: 'note' },
+  ];
+  return {
+    shapes: [
+      { d: guides.join(''), stroke: 'groundOutline', strokeWidth: 1, strokeDasharray: [2, 3] },
+      ...rings.map((d) => ({ d, fill: 'ring', stroke: 'ringOutline', strokeWidth: 1.2 })),
+    ],
+    labels: [
+      ...stakes.map((stake) => ({
+        text: String(stake),
+        x: getX(stake),
+        y: numberY,
+        variant: 'number',
+      })),
+      { ...left, text: 'from the side', y: TEXT_INSET + 2 },
+      { ...left, text: 'from above', y: topHeadingY + 6 },
+      { ...right, text: 'inside', y: topHeadingY + 6 },
+      { ...right, text: 'outside, nearest you', y: height - TEXT_INSET - 2 },
+    ],
+  };
+}
+
+/** Returns { width, height, shapes, labels } for one step of a stroke model. */
+export function buildStrokeScene(model, layout, stepIndex) {
+  const stakes = listVisibleStakes(model, stepIndex);
+  const rods = locateRods(model, stepIndex);
+  const getX = (position) => layout.firstStakeX + (position - stakes[0]) * layout.stakeSpacing;
+  const uprights = stakes
+    .filter((stake) => !rods.some(({ rod }) => rod.stake === stake))
+    .map((stake) => ({
+      x: getX(stake),
+      tone: model.isBorder ? getToneKey(createStakeRod(stake).toneIndex) : 'stake',
+    }));
+
+  const frame = { rods, uprights, stakes, getX, layout, rodWidth: layout.rodPitch - OUTLINE_WIDTH };
+  const parts = [drawAnnotations(frame), drawSideView(frame), drawTopView(frame)];
+  return {
+    width: SCENE_WIDTH,
+    height: layout.height,
+    shapes: parts.flatMap(({ shapes }) => shapes),
+    labels: parts.flatMap(({ labels }) => labels),
+  };
+}

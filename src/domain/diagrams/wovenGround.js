@@ -1,0 +1,27 @@
+import { formatPoint, OUTLINE_WIDTH } from './rodShapes';
+import { listIntegers } from './sequences';
+
+/** Draws rows of finished randing as one pale path: a lens in front of every second stake. */
+export function buildWovenGround({ stakeXs, topY, rowCount, rowHeight, phase = 0 }) {
+  const halfLength = (stakeXs[1] - stakeXs[0]) * 0.92;
+  const lenses = listIntegers(0, rowCount).flatMap((rowIndex) => {
+    const y = topY + (rowIndex + 0.5) * rowHeight;
+    return stakeXs
+      .filter((_, stakeIndex) => (stakeIndex + rowIndex + phase) % 2 === 0)
+      .map((x) => {
+        const [left, right] = [x - halfLength, x + halfLength].map((endX) =>
+          formatPoint({ x: endX, y }),
+        );
+        const [above, below] = [-1.3, 1.3].map((bulge) =>
+          formatPoint({ x, y: y + bulge * rowHeight }),
+        );
+        return `M${left}Q${above} ${right}Q${below} ${left}Z`;
+      });
+  });
+  return {
+    d: lenses.join(''),
+    fill: 'ground',
+    stroke: 'groundOutline',
+    strokeWidth: OUTLINE_WIDTH,
+  };
+}
