@@ -17,7 +17,7 @@ async function countRemainingPhotos(storage, projectId) {
 }
 
 async function insertPhoto(transaction, photo) {
-  // Some Android pickers ignore the selection limit.
+  // Another batch may have added photos since the picker opened.
   if ((await countRemainingPhotos(transaction, photo.projectId)) <= 0) {
     throw new AppError(
       ERROR_CODES.photoLimitReached,
