@@ -14,7 +14,6 @@ const ROD_TONES = {
   rod5Highlight: '#ad7f99',
   rod6: '#cf9279',
   rod6Highlight: '#ebbba5',
-  workingDash: '#fffaf0',
   cutFace: '#f7e9c4',
   pith: '#b98c52',
 };
@@ -31,6 +30,7 @@ export const DIAGRAM_COLORS = {
     groundOutline: '#b5a075',
     outline: '#4a3420',
     working: '#1d140b',
+    workingDash: '#fffaf0',
     onWorking: '#fbf5e6',
     tag: '#fbf5e6',
     ring: '#e2e4c3',
@@ -49,6 +49,7 @@ export const DIAGRAM_COLORS = {
     groundOutline: '#756344',
     outline: '#150f09',
     working: '#fff6df',
+    workingDash: '#150f09',
     onWorking: '#1c1610',
     tag: '#2a2118',
     ring: '#32381f',

@@ -25,7 +25,6 @@ export function StrokeDiagram({ technique }) {
 
   const { steps } = model;
   const firstRepeatIndex = steps.findIndex(({ isRepeat }) => isRepeat);
-  const isFirstStep = stepIndex === 0;
   const isLastStep = stepIndex === steps.length - 1;
 
   function showStep(index) {
@@ -48,9 +47,9 @@ export function StrokeDiagram({ technique }) {
         <Button
           label="Previous"
           variant="secondary"
-          disabled={isFirstStep}
+          isDisabled={stepIndex === 0}
           onPress={() => showStep(stepIndex - 1)}
-          style={[styles.button, isFirstStep && styles.disabled]}
+          style={styles.button}
         />
         <Button
           label={isLastStep ? 'Again' : 'Next'}
@@ -65,5 +64,4 @@ export function StrokeDiagram({ technique }) {
 const styles = StyleSheet.create({
   counter: { marginBottom: -spacing.sm },
   button: { minHeight: STEP_BUTTON_HEIGHT },
-  disabled: { opacity: 0.45 },
 });

@@ -86,7 +86,11 @@ export function listVisibleStakes({ steps, stakeCount, trailingStakeCount }, ste
 function expandBand(trace, rodCount) {
   return listIntegers(0, rodCount).map((index) => ({
     ...trace,
-    rod: { ...trace.rod, label: index === 0 ? trace.rod.label : null },
+    rod: {
+      ...trace.rod,
+      label: index === 0 ? trace.rod.label : null,
+      toneIndex: trace.rod.hasTonePerRod ? index : trace.rod.toneIndex,
+    },
     nodes: trace.nodes.map((node) => ({
       ...node,
       height: node.height + index,

@@ -125,12 +125,18 @@ function drawTopView({ rods, uprights, getX, rodWidth, layout }) {
   );
 }
 
-// One row of numbers serves both views. The stakes that the working rod passes are ringed.
+function listWorkingStakes({ rod, passes }) {
+  const passedStakes = passes.filter(({ isWorking }) => isWorking).map(({ stake }) => stake);
+  const isBeingBent = rod.origin === 'stake' && passedStakes.length === passes.length;
+  return isBeingBent ? [rod.stake, ...passedStakes] : passedStakes;
+}
+
+// One row of numbers serves both views. The stakes that the step bends or passes are ringed.
 function drawAnnotations({ rods, stakes, getX, layout }) {
   const { numberY, topHeadingY, topOriginY, height } = layout;
-  const workingPasses = rods.flatMap(({ passes }) => passes.filter(({ isWorking }) => isWorking));
+  const workingStakes = rods.filter(({ isWorking }) => isWorking).flatMap(listWorkingStakes);
   const rings = stakes
-    .filter((stake) => workingPasses.some((pass) => pass.stake === stake))
+    .filter((stake) => workingStakes.includes(stake))
     .map((stake) => formatCircle({ x: getX(stake), y: numberY }, STAKE_TAG_RADIUS));
   const guides = stakes.map(
     (stake) => `M${formatPoint({ x: getX(stake), y: topHeadingY + 20 })}V${Math.round(topOriginY)}`,

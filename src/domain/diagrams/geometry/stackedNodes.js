@@ -2,6 +2,7 @@ import { buildRodNodes, SIDE_LAYERS } from './rodNodes';
 
 const FIRST_ROW_HEIGHT = 0.6;
 const TRAC_DROP_PER_STAKE = 1.4;
+const LEVEL_ROW_GAP = 0.45;
 const FRENCH_ROD_GAP = 0.9;
 
 // These rods never twist round one another: a higher rowIndex lies on top along its whole length.
@@ -17,7 +18,10 @@ function buildStackedNodes(trace, getHeight) {
 }
 
 export function buildLevelNodes(trace, { rodCount }) {
-  return buildStackedNodes(trace, () => FIRST_ROW_HEIGHT + trace.rod.rowIndex * rodCount);
+  return buildStackedNodes(
+    trace,
+    () => FIRST_ROW_HEIGHT + LEVEL_ROW_GAP + trace.rod.rowIndex * (rodCount + LEVEL_ROW_GAP),
+  );
 }
 
 export function buildFrenchNodes(trace, { rodCount }) {

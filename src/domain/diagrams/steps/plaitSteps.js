@@ -25,7 +25,7 @@ function buildInwardStep(stake, { frontCount, pairCount }) {
   const moves = [leadNumber, leadNumber - pairCount].map((rodNumber) =>
     createMove(createPlaitRod(rodNumber), passes, 'inside'),
   );
-  const route = `over the next group, in front of ${stake} and in between ${stake} and ${stake + 1}.`;
+  const route = `over the next group, and to the inside between ${stake} and ${stake + 1}.`;
   if (leadNumber <= pairCount)
     return { caption: `Take the left-hand outside pair ${route}`, moves };
 

@@ -13,6 +13,7 @@ import {
 const ROD_LABELS = 'ABCDEF';
 const MIN_TWISTED_STROKE_COUNT = 4;
 const LAST_STROKE_STAKE = 7;
+const SECOND_ROUND_STAKE = 2;
 const OFF_SCREEN_STAKE = 10;
 const FRENCH_ROD_COUNT = 4;
 const ENGLISH_ROD_COUNT = 3;
@@ -103,7 +104,7 @@ export function buildContinuousSteps(technique) {
   const span = getStrokeSpan(technique);
   const isSingle = technique.rodCount === 1;
   const subject = isSingle ? 'the rod' : 'the pair';
-  const firstRound = createWeaver(0, { label: null });
+  const firstRound = createWeaver(0, { label: null, hasTonePerRod: true });
   const secondRound = { ...firstRound, id: 'secondRound', origin: 'previousRound', rowIndex: 1 };
   const listStrokeSteps = (rod, behindStake) =>
     listIntegers(0, Math.floor((LAST_STROKE_STAKE - behindStake) / span)).map((index) =>
@@ -121,14 +122,15 @@ export function buildContinuousSteps(technique) {
   ];
   const stakeCountRule =
     span === 2 ? 'an odd stake count' : `a count that will not divide by ${span}`;
-  const returnPasses = [3 - 2 * span, 3 - span].flatMap((stake) =>
-    listStrokePasses(stake, technique),
+  // Two strokes, the first of them off screen, bring the rod in from the left edge.
+  const returnPasses = [2, 1].flatMap((strokeCount) =>
+    listStrokePasses(SECOND_ROUND_STAKE + 1 - strokeCount * span, technique),
   );
   const returnStep = createRepeatStep(
-    `With ${stakeCountRule}, ${subject} comes round a stake out of step: here in front of 1, behind 2.`,
+    `With ${stakeCountRule}, ${subject} comes round a stake out of step: here ${describePasses(returnPasses.slice(-SECOND_ROUND_STAKE))}.`,
     [...completeRound(firstSteps, technique), createMove(secondRound, returnPasses)],
   );
-  return [...firstSteps, returnStep, ...listStrokeSteps(secondRound, 2)];
+  return [...firstSteps, returnStep, ...listStrokeSteps(secondRound, SECOND_ROUND_STAKE)];
 }
 
 export function buildChasingSteps(technique) {
