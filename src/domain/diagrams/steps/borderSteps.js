@@ -50,13 +50,12 @@ function buildRodStrokeSteps(rodNumber, { rodCount, behindCount }) {
 
   const isFromPair = rodNumber > rodCount;
   const createStep = isFromPair ? createRepeatStep : createStartStep;
-  const subject = isFromPair
-    ? 'the right-hand rod of the leftmost pair'
-    : 'the leftmost of those lying down';
+  const subject = isFromPair ? 'the right-hand rod of the leftmost pair' : 'the leftmost';
   return [
-    createStep(`Take rod ${rodNumber}, ${subject}, ${describePasses(rodPasses)} and out.`, [
-      createMove(rod, rodPasses, 'finished'),
-    ]),
+    createStep(
+      `Take rod ${rodNumber}, ${subject}, over the others: ${describePasses(rodPasses)} and out.`,
+      [createMove(rod, rodPasses, 'finished')],
+    ),
     createStep(
       `Bend stake ${upright.stake}, the leftmost upright, down ${describePasses(uprightPasses)} to lie on the right of the rod just woven.`,
       [createMove(upright, uprightPasses)],

@@ -115,7 +115,7 @@ export function buildContinuousSteps(technique) {
     createStartStep(
       isSingle
         ? 'Rest the butt behind stake 1, long end towards you.'
-        : 'Hold two rods one above the other, coming out from behind stake 1.',
+        : 'Once both rods are in, hold one above the other: here they come from behind stake 1.',
       [createMove(firstRound, listButtPasses(1))],
     ),
     ...listStrokeSteps(firstRound, 1),
