@@ -1,1 +1,6 @@
-// Mocks of third-party native modules.
+jest.mock('@gorhom/bottom-sheet', () => require('../fakes/bottomSheet'));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { useDeleteAllData } from '../../hooks/queries/useDeleteAllData';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { TextField } from '../ui/TextField';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+export function DeleteAllDialog({ onDeleted, onCancel }) {
+  const [text, setText] = useState('');
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const deletion = useDeleteAllData();
+  const isConfirmed = text.trim().toUpperCase() === CONFIRMATION_WORD;
+
+  function deleteIfConfirmed() {
+    setHasAttempted(true);
+    if (isConfirmed) deletion.mutate(undefined, { onSuccess: onDeleted });
+  }
+
+  return (
+    <ConfirmDialog
+      icon="delete"
+      tone="danger"
+      title="Delete all data?"
+      message="Every project, photo and favourite goes, with the Bench and your settings. This cannot be undone."
+      confirmLabel="Delete all"
+      isBusy={deletion.isPending}
+      writeError={deletion.error}
+      onConfirm={deleteIfConfirmed}
+      onCancel={onCancel}
+    >
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={text}
+        onChangeText={setText}
+        error={hasAttempted && !isConfirmed ? `Type the word ${CONFIRMATION_WORD} first.` : null}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </ConfirmDialog>
+  );
+}

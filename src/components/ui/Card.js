@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../context/AppearanceContext';
+import { radii, spacing } from '../../styles/metrics';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/** action holds the props of a plain Button shown beside the title. */
+export function Card({ title, action, style, children }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, style]}>
+      {title ? (
+        <View style={styles.header}>
+          <Text preset="heading" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          {action ? <Button variant="plain" style={styles.action} {...action} /> : null}
+        </View>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+export function buildCardSurface(colors) {
+  return {
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: `0 1px 3px ${colors.shadow}`,
+  };
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { ...buildCardSurface(colors), gap: spacing.md, padding: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  title: { flexShrink: 1 },
+  // The negative margin keeps the touch target without making the header taller than its title.
+  action: { margin: -spacing.md },
+}));

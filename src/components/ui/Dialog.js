@@ -1,0 +1,72 @@
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '../../context/AppearanceContext';
+import { radii, sizes, spacing } from '../../styles/metrics';
+import { buildCardSurface } from './Card';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+
+/** A centred modal, open while mounted. onClose handles Android back and the VoiceOver escape. */
+export function Dialog({ icon, tone, title, message, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={() => onClose()}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+          contentContainerStyle={styles.scrollContent}
+        >
+          <View onAccessibilityEscape={() => onClose()} style={styles.dialog}>
+            <View style={styles.header}>
+              {icon ? <IconDisc icon={icon} tone={tone} /> : null}
+              <Text preset="title" role="heading" isCentered style={styles.text}>
+                {title}
+              </Text>
+              {message ? (
+                <Text color="textSecondary" isCentered style={styles.text}>
+                  {message}
+                </Text>
+              ) : null}
+            </View>
+            {children}
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  scrollContent: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+  },
+  dialog: {
+    ...buildCardSurface(colors),
+    width: '100%',
+    maxWidth: sizes.dialogMaxWidth,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.lg,
+    borderRadius: radii.xl,
+  },
+  header: { alignItems: 'center', gap: spacing.sm },
+  text: { alignSelf: 'stretch' },
+}));

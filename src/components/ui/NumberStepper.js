@@ -1,0 +1,150 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { createStylesHook } from '../../context/AppearanceContext';
+import { useRepeatingPress } from '../../hooks/useRepeatingPress';
+import { useSteppedValue } from '../../hooks/useSteppedValue';
+import { formatWithUnit, useTypedValue } from '../../hooks/useTypedValue';
+import { radii, spacing } from '../../styles/metrics';
+import { textPresets } from '../../styles/typography';
+import { FieldMessage } from './FieldMessage';
+import { IconButton } from './IconButton';
+import { RangeSlider } from './RangeSlider';
+import { MAX_FONT_SCALE, Text } from './Text';
+import { TextInput } from './TextInput';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const INPUT_WIDTH = 64;
+const MIN_LABEL_WIDTH = 96;
+const STEP_BUTTON_WIDTH = 56;
+
+/** A number with − and +, tap-to-type and, if hasSlider, a slider. format is from NUMBER_FORMATS. */
+export function NumberStepper({
+  label,
+  hint,
+  value,
+  range,
+  format,
+  hasSlider,
+  markedRange,
+  onChange,
+}) {
+  const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { stepValue, slideValue } = useSteppedValue({ value, range, onChange });
+  const { inputProps, notice } = useTypedValue({ value, range, format, onChange });
+  const buttonProps = { fieldName: label.toLowerCase(), isWide: hasSlider, onStep: stepValue };
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={`Adjust ${label.toLowerCase()}`}
+          aria-valuenow={Math.round(value)}
+          aria-valuetext={[formatWithUnit(value, format), hint].filter(Boolean).join('. ')}
+          accessibilityActions={ADJUST_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            stepValue(nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+          style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+        >
+          <Text preset="bodyStrong" style={hasSlider ? styles.text : styles.fullWidth}>
+            {label}
+          </Text>
+          {hint ? (
+            <Text preset="caption" color="textSecondary" style={styles.text}>
+              {hint}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.value}>
+          <TextInput
+            aria-label={label}
+            selectTextOnFocus
+            autoCorrect={false}
+            returnKeyType="done"
+            style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
+            {...inputProps}
+          />
+          {format.unit ? (
+            <Text preset="caption" style={styles.unit}>
+              {format.unit}
+            </Text>
+          ) : null}
+        </View>
+        <View style={[styles.controls, hasSlider && styles.fullWidth]}>
+          <StepButton direction={-1} {...buttonProps} />
+          {hasSlider && (
+            <RangeSlider
+              label={label}
+              value={value}
+              range={range}
+              markedRange={markedRange}
+              onChange={slideValue}
+            />
+          )}
+          <StepButton direction={1} {...buttonProps} />
+        </View>
+      </View>
+      <FieldMessage {...notice} />
+    </View>
+  );
+}
+
+/** Stays enabled at a limit, so that pressing it there plays the firm tick. */
+function StepButton({ direction, fieldName, isWide, onStep }) {
+  const styles = useStyles();
+  const pressProps = useRepeatingPress(() => onStep(direction));
+  return (
+    <IconButton
+      icon={direction > 0 ? 'add' : 'subtract'}
+      label={`${direction > 0 ? 'Increase' : 'Decrease'} ${fieldName}`}
+      style={[styles.stepButton, isWide && styles.wideStepButton]}
+      {...pressProps}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  field: { gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  labels: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  text: { flexShrink: 1 },
+  // The negative margin keeps the input's touch target without making the row taller.
+  value: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
+  input: {
+    padding: 0,
+    textAlign: 'right',
+    fontFamily: textPresets.title.fontFamily,
+    fontSize: textPresets.title.fontSize,
+  },
+  unit: { paddingTop: spacing.xs },
+  controls: { flexDirection: 'row', gap: spacing.xs },
+  fullWidth: { width: '100%' },
+  stepButton: {
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.background,
+  },
+  wideStepButton: { width: STEP_BUTTON_WIDTH },
+}));

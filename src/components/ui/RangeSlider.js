@@ -1,0 +1,65 @@
+import Slider from '@react-native-community/slider';
+import { View } from 'react-native';
+
+import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
+import { radii, sizes, spacing } from '../../styles/metrics';
+
+function calculateSpanStyle(span, { min, max }) {
+  const toPercentage = (length) => `${(100 * length) / (max - min)}%`;
+  return { left: toPercentage(span.min - min), width: toPercentage(span.max - span.min) };
+}
+
+/**
+ * Fills the track up to value, or highlights markedRange if one is passed (null marks nothing).
+ * Hidden from screen readers, which adjust the value through the NumberStepper's label.
+ */
+export function RangeSlider({ label, value, range, markedRange, onChange }) {
+  const styles = useStyles();
+  const { colors } = useAppearance();
+  return (
+    <View aria-hidden style={styles.container}>
+      <View style={styles.track}>
+        {markedRange === undefined && (
+          <View style={[styles.fill, calculateSpanStyle({ min: range.min, max: value }, range)]} />
+        )}
+        {markedRange ? (
+          <View style={[styles.mark, calculateSpanStyle(markedRange, range)]} />
+        ) : null}
+      </View>
+      <Slider
+        testID={`${label} slider`}
+        tapToSeek
+        value={value}
+        minimumValue={range.min}
+        maximumValue={range.max}
+        step={range.step}
+        onValueChange={onChange}
+        minimumTrackTintColor={colors.transparent}
+        maximumTrackTintColor={colors.transparent}
+        thumbTintColor={colors.primary}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { flex: 1, justifyContent: 'center' },
+  slider: { height: sizes.touchTarget },
+  track: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    height: spacing.xs,
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
+  fill: { height: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.primary },
+  mark: {
+    minWidth: spacing.sm,
+    height: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryMuted,
+  },
+}));

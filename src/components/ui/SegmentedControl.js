@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../context/AppearanceContext';
+import { radii, spacing } from '../../styles/metrics';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const SEGMENT_INSET = 3;
+
+export function SegmentedControl({ label, options, selectedId, onSelect }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(({ id, name }) => (
+        <Touchable
+          key={id}
+          role="radio"
+          aria-checked={id === selectedId}
+          onPress={() => onSelect(id)}
+          style={styles.segment}
+        >
+          <View style={[styles.fill, id === selectedId && styles.selectedFill]}>
+            <Text preset="label" color={id === selectedId ? 'onPrimary' : 'textPrimary'} isCentered>
+              {name}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+  },
+  segment: { flexGrow: 1, padding: SEGMENT_INSET },
+  fill: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+  },
+  selectedFill: { backgroundColor: colors.primary },
+}));

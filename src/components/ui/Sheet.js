@@ -1,0 +1,117 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '../../context/AppearanceContext';
+import { radii, sizes, spacing } from '../../styles/metrics';
+import { useRegisterOpenSheet } from './SheetProvider';
+import { TextInputContext } from './TextInput';
+
+const OPEN_INDEX = 0;
+const CLOSED_INDEX = -1;
+const ANIMATION_CONFIG = { duration: 220 };
+const SHEET_INPUT = { Input: BottomSheetTextInput };
+// By default the library makes the sheet one accessible element, which hides its fields from VoiceOver.
+const NOT_ACCESSIBLE = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
+/**
+ * A bottom sheet, rendered while controller (from useSheet) is open. children render a SheetContent.
+ * If onCloseRequest (a stable function) is given, a swipe, the backdrop and Android back call it
+ * instead of closing the sheet.
+ *
+ * Each opening mounts a new instance, because dismiss() on a closed one blocks present():
+ * https://github.com/gorhom/react-native-bottom-sheet/issues/2669
+ */
+export function Sheet({ controller, height = '96%', onCloseRequest, children }) {
+  const { isClosing, close, finishClosing } = controller;
+  const modalRef = useRef(null);
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const snapPoints = useMemo(() => [height], [height]);
+  const isGuarded = Boolean(onCloseRequest) && !isClosing;
+  const requestClose = onCloseRequest ?? close;
+  useRegisterOpenSheet();
+
+  useEffect(() => {
+    if (isClosing) modalRef.current.dismiss();
+    else modalRef.current.present();
+  }, [isClosing]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  const renderBackdrop = useCallback(
+    (backdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        {...NOT_ACCESSIBLE}
+        appearsOnIndex={OPEN_INDEX}
+        disappearsOnIndex={CLOSED_INDEX}
+        pressBehavior={OPEN_INDEX}
+        onPress={requestClose}
+      />
+    ),
+    [requestClose],
+  );
+
+  function reopenIfGuarded(index) {
+    if (index !== CLOSED_INDEX || !isGuarded) return;
+    modalRef.current.present();
+    onCloseRequest();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      {...NOT_ACCESSIBLE}
+      snapPoints={snapPoints}
+      topInset={insets.top}
+      enableDynamicSizing={false}
+      enableDismissOnClose={!isGuarded}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{ marginHorizontal: Math.max(0, (width - sizes.contentMaxWidth) / 2) }}
+      onChange={reopenIfGuarded}
+      onDismiss={finishClosing}
+    >
+      <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackground({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  background: {
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: spacing.xxl,
+    height: spacing.xs,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlBorder,
+  },
+}));

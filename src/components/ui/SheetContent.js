@@ -1,0 +1,62 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../styles/metrics';
+import { Button } from './Button';
+import { Divider } from './Divider';
+import { Text } from './Text';
+
+/**
+ * The header and scrolling body of a Sheet. action holds the props of the header's main Button;
+ * pinnedContent stays under the header while children scroll.
+ */
+export function SheetContent({
+  title,
+  closeLabel = 'Close',
+  onClose,
+  action,
+  pinnedContent,
+  scrollRef,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={() => onClose()}
+      style={styles.content}
+    >
+      <View style={styles.header}>
+        <Text preset="title" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        <View style={styles.buttons}>
+          <Button label={closeLabel} variant="plain" onPress={onClose} />
+          {action ? <Button style={styles.action} {...action} /> : null}
+        </View>
+      </View>
+      {pinnedContent ?? <Divider />}
+      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <View style={[styles.body, { paddingBottom: insets.bottom + spacing.xl }]}>{children}</View>
+      </BottomSheetScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.xs },
+  action: { paddingHorizontal: spacing.lg },
+  body: { gap: spacing.md, padding: spacing.lg },
+});

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../context/AppearanceContext';
+import { radii, spacing } from '../../styles/metrics';
+import { Text } from './Text';
+
+export function StatTile({ label, value, unit }) {
+  const styles = useStyles();
+  const unitSuffix = unit ? ` ${unit}` : '';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}${unitSuffix}`}
+      style={styles.tile}
+    >
+      <Text preset="caption" color="onPanelSecondary">
+        {label}
+      </Text>
+      <Text preset="title" color="onPanel">
+        {value}
+        <Text preset="caption" color="onPanel">
+          {unitSuffix}
+        </Text>
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: '25%',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.panelDivider,
+    backgroundColor: colors.panelTile,
+  },
+}));

@@ -1,0 +1,83 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
+import { ToastContext } from '../../context/ToastContext';
+import { tones } from '../../styles/colors';
+import { radii, sizes, spacing } from '../../styles/metrics';
+import { Banner } from './Banner';
+import { IconButton } from './IconButton';
+
+const TOAST_DURATION_MS = 8000;
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast ? <Toast {...toast} onDismiss={() => setToast(null)} /> : null}
+    </ToastContext>
+  );
+}
+
+/** Sits at the top of the window, where the keyboard cannot cover it. */
+function Toast({ message, tone = 'primary', action, onDismiss }) {
+  const styles = useStyles();
+  const { colors } = useAppearance();
+  const insets = useSafeAreaInsets();
+  const { foreground, background } = tones[tone];
+
+  function runAction() {
+    onDismiss();
+    action.onPress();
+  }
+
+  return (
+    <View style={[styles.overlay, { top: insets.top + spacing.xs }]}>
+      <View
+        style={[
+          styles.toast,
+          { backgroundColor: colors[background], borderColor: colors[foreground] },
+        ]}
+      >
+        <View style={styles.banner}>
+          <Banner
+            isAlert
+            tone={tone}
+            message={message}
+            action={action && { label: action.label, onPress: runAction }}
+          />
+        </View>
+        <IconButton icon="close" label="Dismiss" size={20} color={foreground} onPress={onDismiss} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  overlay: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: sizes.dialogMaxWidth,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    boxShadow: `0 4px 16px ${colors.raisedShadow}`,
+  },
+  banner: { flex: 1, marginRight: -spacing.md },
+}));

@@ -1,0 +1,37 @@
+import { useLayoutEffect, useRef } from 'react';
+
+import { clampToRange, snapToStep } from '../domain/numbers';
+import { useHaptics } from './useHaptics';
+
+/** Moves value within range, with a light tick for each step and a firm tick at a limit. */
+export function useSteppedValue({ value, range, onChange }) {
+  const haptics = useHaptics();
+  // Steps can arrive faster than renders, so each one starts from the last value emitted.
+  const latestValue = useRef(value);
+  useLayoutEffect(() => {
+    latestValue.current = value;
+  }, [value]);
+
+  const constrainValue = (target) => clampToRange(snapToStep(target, range), range);
+
+  /** Returns false at a limit. */
+  function emitValue(nextValue) {
+    const isAtLimit = nextValue === range.min || nextValue === range.max;
+    if (isAtLimit) haptics.playFirmTick();
+    else haptics.playTick();
+    latestValue.current = nextValue;
+    onChange(nextValue);
+    return !isAtLimit;
+  }
+
+  function stepValue(direction) {
+    return emitValue(constrainValue(latestValue.current + direction * range.step));
+  }
+
+  function slideValue(target) {
+    const nextValue = constrainValue(target);
+    if (nextValue !== latestValue.current) emitValue(nextValue);
+  }
+
+  return { stepValue, slideValue };
+}

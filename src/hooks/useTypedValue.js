@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { clampToRange, snapToStep } from '../domain/numbers';
+import { useHaptics } from './useHaptics';
+
+// Partial input such as "9 1/" is invalid, so a message waits for a pause in typing.
+const MESSAGE_DELAY_MS = 1200;
+
+export function formatWithUnit(value, { formatValue, unit }) {
+  return unit ? `${formatValue(value)} ${unit}` : formatValue(value);
+}
+
+function interpretText(text, { initialValue, range, format }) {
+  const parsedValue = format.parseText(text);
+  if (parsedValue === null) {
+    return { value: initialValue, notice: { tone: 'danger', message: format.invalidMessage } };
+  }
+  const snappedValue = snapToStep(parsedValue, range);
+  const value = clampToRange(snappedValue, range);
+  if (value === snappedValue) return { value };
+
+  const limitName = value === range.max ? 'most' : 'least';
+  const message = `Set to ${formatWithUnit(value, format)}, the ${limitName} allowed.`;
+  return { value, isClamped: true, notice: { tone: 'info', message } };
+}
+
+/**
+ * Text entry for a number. Each keystroke is applied at once, because a button pressed while the
+ * keyboard is open does not blur the input.
+ */
+export function useTypedValue({ value, range, format, onChange }) {
+  const haptics = useHaptics();
+  const [draft, setDraft] = useState(null);
+  const showNoticeAfterDelay = useDebouncedCallback(
+    () => setDraft((current) => current && { ...current, isNoticeVisible: true }),
+    MESSAGE_DELAY_MS,
+  );
+
+  // A change from another control, or of units, discards the text and its message.
+  if (draft && (draft.value !== value || draft.format !== format)) setDraft(null);
+
+  function changeText(text) {
+    const initialValue = draft?.isEditing ? draft.initialValue : value;
+    const result = interpretText(text, { initialValue, range, format });
+    setDraft({ ...result, text, format, initialValue, isEditing: true });
+    onChange(result.value);
+    if (text === '') showNoticeAfterDelay.cancel();
+    else showNoticeAfterDelay();
+  }
+
+  function endEditing() {
+    if (!draft?.isEditing) return;
+    if (draft.isClamped) haptics.playFirmTick();
+    setDraft({ ...draft, isEditing: false, isNoticeVisible: true });
+  }
+
+  return {
+    notice: draft?.isNoticeVisible ? draft.notice : undefined,
+    inputProps: {
+      value: draft?.isEditing ? draft.text : format.formatValue(value),
+      keyboardType: format.keyboardType,
+      onChangeText: changeText,
+      onBlur: endEditing,
+    },
+  };
+}

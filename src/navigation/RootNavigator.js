@@ -1,0 +1,25 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { wrapInErrorBoundary } from '../components/layout/ErrorBoundary';
+import { SheetProvider } from '../components/ui/SheetProvider';
+import { useAppearance } from '../context/AppearanceContext';
+import { PreferencesScreen } from '../screens/PreferencesScreen';
+import { navigationThemes } from './navigationTheme';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+export function RootNavigator() {
+  const { scheme } = useAppearance();
+  return (
+    <NavigationContainer theme={navigationThemes[scheme]}>
+      <SheetProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={wrapInErrorBoundary}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Preferences" component={PreferencesScreen} />
+        </Stack.Navigator>
+      </SheetProvider>
+    </NavigationContainer>
+  );
+}

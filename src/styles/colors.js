@@ -1,0 +1,76 @@
+const colorsOnDarkSurfaces = {
+  onPanel: '#f7eeda',
+  onPanelSecondary: '#d2bf9b',
+  panelBorder: '#a08d6a',
+  panelDivider: '#57483a',
+  panelAccent: '#b9cf8a',
+  onPanelAccent: '#1c1610',
+  transparent: 'transparent',
+};
+
+const light = {
+  ...colorsOnDarkSurfaces,
+  background: '#f1e7d0',
+  surface: '#fbf5e6',
+  neutralSurface: '#e9dcbd',
+  textPrimary: '#2e2216',
+  textSecondary: '#57462f',
+  divider: '#d9c9a6',
+  controlBorder: '#8a7550',
+  primary: '#364c1f',
+  onPrimary: '#fbf5e6',
+  primarySurface: '#e2e4c3',
+  primaryMuted: '#7c8a5c',
+  panel: '#33261a',
+  panelTile: '#3d3024',
+  warning: '#6b3503',
+  warningSurface: '#f8dfb8',
+  info: '#1f4a5c',
+  infoSurface: '#d6e5e4',
+  danger: '#82231a',
+  dangerSurface: '#f6d9cf',
+  gridLine: '#eee4cc',
+  marginLine: '#e0a493',
+  shadow: 'rgba(46, 34, 22, 0.1)',
+  raisedShadow: 'rgba(46, 34, 22, 0.32)',
+  backdrop: 'rgba(20, 14, 8, 0.6)',
+};
+
+const dark = {
+  ...colorsOnDarkSurfaces,
+  background: '#1c1610',
+  surface: '#2a2118',
+  neutralSurface: '#40331f',
+  textPrimary: '#f1e6cf',
+  textSecondary: '#c9b896',
+  divider: '#453826',
+  controlBorder: '#8f7c5a',
+  primary: '#b9cf8a',
+  onPrimary: '#1c1610',
+  primarySurface: '#32381f',
+  primaryMuted: '#77845a',
+  panel: '#3a2c1d',
+  panelTile: '#2d2217',
+  warning: '#f7d394',
+  warningSurface: '#46300f',
+  info: '#a9d3e0',
+  infoSurface: '#1b3239',
+  danger: '#f5b5a6',
+  dangerSurface: '#481d16',
+  gridLine: '#342a1e',
+  marginLine: '#7a4436',
+  shadow: 'rgba(0, 0, 0, 0.3)',
+  raisedShadow: 'rgba(0, 0, 0, 0.55)',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
+};
+
+export const palettes = { light, dark };
+
+/** Palette keys of the foreground and background for each tone. */
+export const tones = {
+  neutral: { foreground: 'textPrimary', background: 'neutralSurface' },
+  primary: { foreground: 'primary', background: 'primarySurface' },
+  info: { foreground: 'info', background: 'infoSurface' },
+  warning: { foreground: 'warning', background: 'warningSurface' },
+  danger: { foreground: 'danger', background: 'dangerSurface' },
+};
