@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { getTerm } from '../../content/glossary';
+import { createStylesHook } from '../../context/AppearanceContext';
+import { radii, spacing } from '../../styles/metrics';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** Each link pushes a new TermDetail, so that Back retraces the links followed. */
+export function TermLinks({ termIds }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.links}>
+      {termIds.map(getTerm).map(({ id, term }) => (
+        <Touchable
+          key={id}
+          role="link"
+          aria-label={term}
+          onPress={() => navigation.push('TermDetail', { termId: id })}
+          style={styles.link}
+        >
+          <Text preset="label" color="primary" style={styles.label}>
+            {term}
+          </Text>
+          <Icon name="forward" size={18} color="primary" />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radii.xl,
+    backgroundColor: colors.primarySurface,
+  },
+  label: { flexShrink: 1 },
+}));
