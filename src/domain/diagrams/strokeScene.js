@@ -127,7 +127,8 @@ function drawTopView({ rods, uprights, getX, rodWidth, layout }) {
 
 function listWorkingStakes({ rod, passes }) {
   const passedStakes = passes.filter(({ isWorking }) => isWorking).map(({ stake }) => stake);
-  const isBeingBent = rod.origin === 'stake' && passedStakes.length === passes.length;
+  const isFirstMove = passedStakes.length === passes.length && passes[0]?.side !== 'front';
+  const isBeingBent = rod.origin === 'stake' && isFirstMove;
   return isBeingBent ? [rod.stake, ...passedStakes] : passedStakes;
 }
 

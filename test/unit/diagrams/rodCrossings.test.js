@@ -41,6 +41,8 @@ it.each([
   ['trac-border', ['2', '1'], 'over over'],
   ['three-behind-one', ['1', '3'], 'over under'],
   ['three-behind-one', ['1', '4'], ''],
+  ['five-behind-one', ['7', '8'], 'under over'],
+  ['six-behind-two', ['8', '9'], 'under over'],
   ['plait-border', ['1', '2'], 'over over over over'],
   ['plait-border', ['1', '3'], 'under under under under'],
 ])('paints the crossings of %s rods %j as "%s"', (termId, rodIds, expectedCrossings) => {

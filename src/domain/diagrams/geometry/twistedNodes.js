@@ -17,6 +17,12 @@ function getClearance(passIndex, passCount) {
   return passIndex < peakIndex ? clearance * 0.7 : clearance;
 }
 
+// Up to its peak a stroke is above the later rods, but still beneath the earlier ones.
+function getClimbingLayer({ passIndex, passCount, isCrossing }) {
+  if (isCrossing || passIndex > getPeakIndex(passCount)) return 1;
+  return passIndex > 0 ? 0 : -1;
+}
+
 function getTailOptions(frontCount) {
   return {
     frontDepth: getClearance(getPeakIndex(frontCount), frontCount),
@@ -29,13 +35,13 @@ function getTailOptions(frontCount) {
  * them and drops behind the stake. A reversed twist is the same rope upside down.
  */
 function locateOnRope(waypoint, { baseHeight, rise, isReversed }) {
-  const { side, progress, passIndex, passCount, isCrossing } = waypoint;
+  const { side, progress, passIndex, passCount } = waypoint;
   const isClimbing = (side === 'front') !== Boolean(isReversed);
-  const isPastPeak = Boolean(isCrossing) || passIndex > getPeakIndex(passCount);
+  const climbingLayer = getClimbingLayer(waypoint);
   return {
     height: baseHeight + rise * (isClimbing ? progress : 1 - progress),
     clearance: getClearance(passIndex, passCount),
-    topLayer: isClimbing === isPastPeak ? 1 : 0,
+    topLayer: isClimbing ? climbingLayer : -climbingLayer,
   };
 }
 
