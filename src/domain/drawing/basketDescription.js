@@ -1,4 +1,4 @@
-import { formatBaseSize } from './dimensionLines';
+import { formatBaseSize, formatRimSize } from './dimensionLines';
 import { getBorder } from '../../content/borders';
 import { getMaterial, getStructure } from '../../content/library';
 import { calculateSidingHeight } from '../dimensions';
@@ -27,8 +27,7 @@ function describeProgress({ stageId, roundCount }) {
 }
 
 function describeSize(design, units) {
-  const rim = formatLength(design.diameterMm + design.flareMm, units);
-  const flare = design.flareMm === 0 ? '' : ` and ${rim} at the rim`;
+  const flare = design.flareMm === 0 ? '' : ` and ${formatRimSize(design, units)} at the rim`;
   const siding = formatLength(calculateSidingHeight(design), units);
   return `${formatBaseSize(design, units)} at the base${flare}, with ${siding} of`;
 }

@@ -1,5 +1,6 @@
+import { buildBorderPaths } from './borderPaths';
+import { buildHandlePaths } from './handlePaths';
 import { layOutPanels } from './panels';
-import { buildBorderPaths, buildHandlePaths } from './rimPaths';
 import { createScene } from './scene';
 import { buildShadowPaths } from './shadowPaths';
 import { buildExteriorPaths, buildInteriorPaths } from './wallPaths';
@@ -11,11 +12,15 @@ import { buildExteriorPaths, buildInteriorPaths } from './wallPaths';
 export function buildBasketPaths(design, canvas) {
   const scene = createScene(design, canvas);
   const panels = layOutPanels(scene);
+  const exteriorPaths = buildExteriorPaths(scene, panels);
+  const borderPaths = buildBorderPaths(scene);
   return [
     ...buildShadowPaths(scene),
     ...buildInteriorPaths(scene, panels),
-    ...buildExteriorPaths(scene, panels),
-    ...buildBorderPaths(scene),
+    // Bare stakes at the front pass in front of the far edge of the weaving.
+    ...(scene.shape.border
+      ? [...exteriorPaths, ...borderPaths]
+      : [...borderPaths, ...exteriorPaths]),
     ...buildHandlePaths(scene),
   ].filter(({ d }) => d !== '');
 }

@@ -67,17 +67,20 @@ export function measureBasketShape(design, progress) {
       ? calculateBareStakeHeight(design, finishedHeightMm, wallHeightMm)
       : wallHeightMm;
   const rimHeightMm = finishedHeightMm - borderHeightMm / 2;
+  // The lower bound stops inward-sloping bare stakes from crossing above the rim.
+  const wideningPerMm = Math.max(
+    design.flareMm / design.diameterMm / rimHeightMm,
+    (MIN_TOP_RATIO - 1) / Math.max(stakeHeightMm, rimHeightMm),
+  );
   return {
     form: design.form,
     isRectangular: design.form === 'square',
     lengthMm: baseLengthMm,
     widthMm: baseWidthMm,
     perimeterMm: basePerimeterMm,
-    // The lower bound stops inward-sloping bare stakes from crossing above the rim.
-    wideningPerMm: Math.max(
-      design.flareMm / design.diameterMm / rimHeightMm,
-      (MIN_TOP_RATIO - 1) / Math.max(stakeHeightMm, rimHeightMm),
-    ),
+    wideningPerMm,
+    // The length of the wall for each mm of its height.
+    slantRatio: Math.hypot(1, (wideningPerMm * design.diameterMm) / 2),
     bands,
     wallHeightMm,
     hasStakes,

@@ -1,4 +1,4 @@
-import { createPolyline, createVertex, joinSubpaths } from './pathData';
+import { createLine, joinSubpaths } from './pathData';
 import { measureBounds } from './sampling';
 import { createScene } from './scene';
 import { getRulingPoint } from './surface';
@@ -9,19 +9,27 @@ import { clampToRange } from '../numbers';
 
 export const LABEL_METRICS = { fontSize: 17, lineHeight: 18 };
 
-// An upper bound for the annotation font at LABEL_METRICS.fontSize.
-const CHARACTER_WIDTH = 7.4;
-const LABEL_PADDING = 4;
+// Advance widths of the annotation font at LABEL_METRICS.fontSize, rounded up.
+const CHARACTER_WIDTHS = { m: 10, i: 4, '.': 4, ' ': 4.5 };
+const DIGIT_WIDTH = 8;
+const LABEL_PADDING = 5;
 const TICK_RADIUS = 3.5;
 const LINE_OFFSET = 11;
 const MIN_LINE_LENGTH = 10;
 const BOTTOM_INSET = 16;
 
-function createLabel(lines) {
-  const characterCount = Math.max(...lines.map((line) => line.length));
+function measureText(text) {
+  return [...text].reduce(
+    (width, character) => width + (CHARACTER_WIDTHS[character] ?? DIGIT_WIDTH),
+    0,
+  );
+}
+
+function createLabel(text) {
+  const lines = text.split('\n');
   return {
-    text: lines.join('\n'),
-    width: Math.ceil(characterCount * CHARACTER_WIDTH) + 2 * LABEL_PADDING,
+    text,
+    width: Math.ceil(Math.max(...lines.map(measureText))) + 2 * LABEL_PADDING,
     height: lines.length * LABEL_METRICS.lineHeight,
   };
 }
@@ -31,20 +39,20 @@ function positionLabel({ text, width, height }, left, centreY, maxBottom) {
   return { text, frame: { left, top, width, height } };
 }
 
-function createLine(startX, startY, endX, endY) {
-  return createPolyline([createVertex(startX, startY), createVertex(endX, endY)]);
-}
-
 export function formatBaseSize(design, units) {
   const { baseLengthMm, baseWidthMm } = calculateBaseSize(design);
   const isCircular = design.form !== 'square' && baseLengthMm === baseWidthMm;
   return isCircular ? formatLength(design.diameterMm, units) : describeBaseSize(design, units);
 }
 
+export function formatRimSize(design, units) {
+  return formatBaseSize({ ...design, diameterMm: design.diameterMm + design.flareMm }, units);
+}
+
 // The label interrupts the line, or precedes a line that is too short for it.
 function layOutBaseDimension(scene, label, canvas) {
-  const { left, right, bottom } = measureBounds(scene.wall);
-  const y = bottom + LINE_OFFSET;
+  const { left, right } = measureBounds(scene.wall);
+  const y = scene.bounds.bottom + LINE_OFFSET;
   const armLength = (right - left - label.width) / 2;
   const isInline = armLength >= MIN_LINE_LENGTH || left < label.width;
   const ticks = [left, right].map((x) => createLine(x, y - TICK_RADIUS, x, y + TICK_RADIUS));
@@ -76,8 +84,8 @@ function positionRimLabel({ wall, shape, bounds }, label, maxBottom) {
 
 /** Returns the lines, their labels, and the insets with which to draw the basket between them. */
 export function layOutDimensions(design, canvas, units) {
-  const sidingLabel = createLabel(['siding', formatLength(calculateSidingHeight(design), units)]);
-  const rimLabel = createLabel(['rim', formatLength(design.diameterMm + design.flareMm, units)]);
+  const sidingLabel = createLabel(`siding\n${formatLength(calculateSidingHeight(design), units)}`);
+  const rimLabel = createLabel(`rim\n${formatRimSize(design, units).replace('× ', '×\n')}`);
   const hasFlare = design.flareMm !== 0;
   const insets = {
     left: hasFlare ? rimLabel.width : 0,
@@ -85,7 +93,7 @@ export function layOutDimensions(design, canvas, units) {
     bottom: BOTTOM_INSET,
   };
   const scene = createScene(design, { ...canvas, insets });
-  const base = layOutBaseDimension(scene, createLabel([formatBaseSize(design, units)]), canvas);
+  const base = layOutBaseDimension(scene, createLabel(formatBaseSize(design, units)), canvas);
   const maxBottom = base.label.frame.top;
   const siding = layOutSidingDimension(scene, sidingLabel, maxBottom);
   const rimLabels = hasFlare ? [positionRimLabel(scene, rimLabel, maxBottom)] : [];

@@ -2,7 +2,7 @@ import { mapIndexes, resamplePolyline, sampleRange } from './sampling';
 
 const QUADRANT_STEP_COUNT = 24;
 const CORNER_STEP_COUNT = 18;
-const CORNER_RADIUS_RATIO = 0.13;
+const CORNER_RADIUS_RATIO = 0.15;
 
 // Positions on an outline are fractions of its perimeter, running left to right along the front.
 export const OUTLINE_POSITIONS = { leftEnd: 0, front: 0.25, rightEnd: 0.5, back: 0.75 };

@@ -1,23 +1,45 @@
-import { createBasePanel } from './basePaths';
-import { measureBounds } from './sampling';
+import { createBasePanel } from './base';
+import { measureBounds, sampleRange } from './sampling';
 import { getIllumination } from './shading';
 import { getRuling, getRulingPoint } from './surface';
+import { countCurves } from './weaveStrokes';
 
 // Keeps the path text under 40 KB.
-const MAX_STROKE_COUNT = 640;
+const MAX_STROKE_COUNT = 580;
+// The path text of other parts, in strokes. An extra rope is a handle or a plait's second half.
+const STROKE_COSTS = { stake: 2, extraRope: 70 };
 const COARSENING_STEP = 1.06;
-const MIN_COLUMN_PITCH = 5;
+const MAX_COARSENESS = 20;
+// In points. Crowded stakes are drawn closer, at the cost of fewer rows.
+const MIN_COLUMN_PITCHES = { normal: 8.5, buckled: 5 };
 const MIN_COLUMN_COUNT = 8;
-const THUMBNAIL_PITCH_RATIOS = { row: 0.85, column: 1.5 };
-const OUTER_BRIGHTNESS = { ambient: 0.08, direct: 0.72 };
-const INNER_BRIGHTNESS = { ambient: 0.25, direct: 0.45, depth: 0.4 };
+const THUMBNAIL_PITCH_RATIOS = { row: 0.8, column: 1.15 };
+const OUTER_BRIGHTNESS = { ambient: 0.1, direct: 0.72 };
+const INNER_BRIGHTNESS = { ambient: 0.16, direct: 0.45, depth: 0.45 };
+
+// The top band stretches to meet the border, which may be drawn thinner than scale.
+function listDrawnBands({ shape, rimRadius, scale }) {
+  const { bands, slantRatio, wallHeightMm } = shape;
+  const borderStartMm = wallHeightMm - rimRadius / (scale * slantRatio);
+  const wovenBands = Object.values(bands).filter((band) => band.roundCount > 0);
+  return wovenBands.map((band, index) => {
+    const endMm = index < wovenBands.length - 1 ? band.endMm : Math.max(band.endMm, borderStartMm);
+    const stretchRatio = (slantRatio * (endMm - band.startMm)) / (band.endMm - band.startMm);
+    return {
+      ...band,
+      endMm,
+      roundCount: Math.round(band.roundCount * stretchRatio),
+      isBuckled: shape.isBuckled && band === bands.siding,
+      hasGaps: shape.hasGaps && band === bands.siding,
+    };
+  });
+}
 
 function listWallPanels(scene, range, visibleStartMm, getBrightness) {
   if (!range) return [];
-  const { bands, isBuckled, hasGaps } = scene.shape;
   const { dx, dy } = getRuling(scene.wall, (range.start + range.end) / 2);
-  return Object.values(bands)
-    .filter((band) => band.roundCount > 0 && band.endMm > visibleStartMm)
+  return listDrawnBands(scene)
+    .filter((band) => band.endMm > visibleStartMm)
     .map((band) => ({
       ...band,
       surface: scene.wall,
@@ -25,8 +47,6 @@ function listWallPanels(scene, range, visibleStartMm, getBrightness) {
       visibleStartMm,
       pointsPerMm: Math.hypot(dx, dy),
       columnRatio: 1,
-      isBuckled: isBuckled && band === bands.siding,
-      hasGaps: hasGaps && band === bands.siding,
       getBrightness,
     }));
 }
@@ -39,8 +59,8 @@ function getOuterBrightness(normalAngle) {
 function measureVisibleDepth({ wall, shape, innerRange }) {
   if (!innerRange) return Infinity;
   const opening = measureBounds(wall.map((ruling) => getRulingPoint(ruling, shape.wallHeightMm)));
-  const { dy } = getRuling(wall, (innerRange.start + innerRange.end) / 2);
-  return (opening.bottom - opening.top) / Math.abs(dy);
+  const slopes = sampleRange(innerRange, 4, (position) => Math.abs(getRuling(wall, position).dy));
+  return (opening.bottom - opening.top) / Math.min(...slopes.slice(1, -1));
 }
 
 function listPanels(scene) {
@@ -72,8 +92,11 @@ function dividePanel(panel, stakeCount, rowCoarseness) {
   };
 }
 
-function estimateStrokeCount({ range, pattern, columnCount, rowCount, firstRowIndex }) {
-  const strokesPerRow = (range.end - range.start) * columnCount + 1.5 * pattern.length;
+// A stroke that bends far is drawn as several, and those at the ends of the range cost more text.
+function estimateStrokeCount({ surface, range, pattern, columnCount, rowCount, firstRowIndex }) {
+  const totalTurn = surface[surface.length - 1].normalAngle - surface[0].normalAngle;
+  const curveCount = countCurves((totalTurn * pattern.length) / columnCount);
+  const strokesPerRow = (range.end - range.start) * columnCount * curveCount + pattern.length + 1;
   return ((rowCount - firstRowIndex) * strokesPerRow * pattern.rodOffsets.length) / pattern.period;
 }
 
@@ -84,16 +107,21 @@ export function layOutPanels(scene) {
   const ratios = isThumbnail ? THUMBNAIL_PITCH_RATIOS : { row: 1, column: 1 };
   const perimeter =
     shape.perimeterMm * scale * (1 + (shape.wideningPerMm * shape.stakeHeightMm) / 2);
+  const columnPitch = shape.isBuckled ? MIN_COLUMN_PITCHES.buckled : MIN_COLUMN_PITCHES.normal;
+  const extraRopes = [scene.arches.length > 0, shape.border?.kind === 'plait'].filter(Boolean);
+  const maxStrokeCount = MAX_STROKE_COUNT - extraRopes.length * STROKE_COSTS.extraRope;
   for (let coarseness = 1; ; coarseness *= COARSENING_STEP) {
-    const legibleCount = Math.floor(perimeter / (MIN_COLUMN_PITCH * ratios.column * coarseness));
+    const legibleCount = Math.floor(perimeter / (columnPitch * ratios.column * coarseness));
     const stakeCount = Math.min(shape.stakeCount, Math.max(legibleCount, MIN_COLUMN_COUNT));
     const [outer, inner, base] = panelGroups.map((panels) =>
       panels.map((panel) => dividePanel(panel, stakeCount, ratios.row * coarseness)),
     );
     const strokeCount = [...outer, ...inner, ...base].reduce(
       (total, panel) => total + estimateStrokeCount(panel),
-      0,
+      stakeCount * STROKE_COSTS.stake,
     );
-    if (!(strokeCount > MAX_STROKE_COUNT)) return { outer, inner, base, stakeCount };
+    if (strokeCount <= maxStrokeCount || coarseness > MAX_COARSENESS) {
+      return { outer, inner, base, stakeCount };
+    }
   }
 }

@@ -43,9 +43,29 @@ export function createVertex(x, y) {
   return { xTenths: Math.round(x * TENTHS_PER_POINT), yTenths: Math.round(y * TENTHS_PER_POINT) };
 }
 
+export function interpolateVertex(from, to, ratio) {
+  return {
+    xTenths: Math.round(from.xTenths + (to.xTenths - from.xTenths) * ratio),
+    yTenths: Math.round(from.yTenths + (to.yTenths - from.yTenths) * ratio),
+  };
+}
+
+// A line centred on middle and parallel to the chord from previous to next.
+export function createTangent(previous, middle, next, lengthRatio) {
+  const xOffset = Math.round(((next.xTenths - previous.xTenths) * lengthRatio) / 2);
+  const yOffset = Math.round(((next.yTenths - previous.yTenths) * lengthRatio) / 2);
+  const start = { xTenths: middle.xTenths - xOffset, yTenths: middle.yTenths - yOffset };
+  const end = { xTenths: middle.xTenths + xOffset, yTenths: middle.yTenths + yOffset };
+  return { start, end, commands: formatLine(start, end) };
+}
+
 export function createPolyline(vertices) {
   const commands = vertices.slice(1).map((vertex, index) => formatLine(vertices[index], vertex));
   return { start: vertices[0], end: vertices[vertices.length - 1], commands: commands.join('') };
+}
+
+export function createLine(startX, startY, endX, endY) {
+  return createPolyline([createVertex(startX, startY), createVertex(endX, endY)]);
 }
 
 export function createCurve(vertices) {
@@ -53,8 +73,9 @@ export function createCurve(vertices) {
   return { start: vertices[0], end: vertices[vertices.length - 1], commands };
 }
 
-// The closed subpath between two curves. returnEdge runs in the opposite direction to edge.
-export function createStrip(edge, returnEdge) {
+// The closed subpath between two curves that run in the same direction.
+export function createStrip(edge, oppositeEdge) {
+  const returnEdge = oppositeEdge.slice().reverse();
   const endCap = formatLine(edge[edge.length - 1], returnEdge[0]);
   const commands = `q${formatCurves(edge)}${endCap && `${endCap}q`}${formatCurves(returnEdge)}z`;
   return { start: edge[0], end: edge[0], commands };

@@ -1,9 +1,17 @@
 // Borders and handles are ropes: strands that cross a centre line diagonally and tile its width.
-import { createCurve, createStrip, createVertex } from './pathData';
-import { getNoise, interpolate, mapIndexes } from './sampling';
+import { createVertex } from './pathData';
+import { getNoise, mapIndexes } from './sampling';
+import { buildRodPaths } from './shading';
+import { clampToRange, roundToMultiple } from '../numbers';
 
+export const TWIST_PROFILE = {
+  upper: [0.85, 1, 0.5, -0.35, -0.85],
+  lower: [0.85, 0.35, -0.5, -1, -0.85],
+};
+
+const ROPE_TONES = { full: [6, 7, 8, 9], thumbnail: [9] };
+const OUTLINE_RATIO = 0.2;
 const BRIGHTNESS_NOISE = 0.22;
-const HIGHLIGHT_RATIO = 0.42;
 
 function addNormals(points, isClosed) {
   const lastIndex = points.length - 1;
@@ -13,6 +21,11 @@ function addNormals(points, isClosed) {
     const angle = Math.atan2(next.y - previous.y, next.x - previous.x);
     return { x, y, normalX: Math.sin(angle), normalY: -Math.cos(angle) };
   });
+}
+
+/** Even, so that a profile with a stride of 2 closes. pitchRatio is the step length in radii. */
+export function countRopeSteps(length, radius, { pitchRatio, stepCountRange }) {
+  return roundToMultiple(clampToRange(length / (radius * pitchRatio), stepCountRange), 2);
 }
 
 // One strand starts at every step of points. A profile gives the offsets of its two edges from the
@@ -35,16 +48,14 @@ export function buildRopeStrands({ points, radius, profile, isClosed, getBrightn
     const middleIndex = strandIndex * stride;
     const traceEdge = (offsets) =>
       offsets.map((offset, index) => getVertex(middleIndex - middleOffset + index, offset));
-    const crest = [-1, 0, 1].map((step) =>
-      getVertex(
-        middleIndex + step,
-        interpolate(upper[middleOffset + step], lower[middleOffset + step], HIGHLIGHT_RATIO),
-      ),
-    );
     return {
-      subpath: createStrip(traceEdge(upper), traceEdge(lower).reverse()),
-      highlight: createCurve(crest),
+      upperEdge: traceEdge(upper),
+      lowerEdge: traceEdge(lower),
       brightness: getBrightness(middleIndex) + BRIGHTNESS_NOISE * getNoise(strandIndex, upper[0]),
     };
   });
+}
+
+export function buildRopePaths(strands, radius, isThumbnail) {
+  return buildRodPaths(strands, ROPE_TONES, radius * OUTLINE_RATIO, isThumbnail);
 }

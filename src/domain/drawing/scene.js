@@ -9,6 +9,8 @@ const MAX_THUMBNAIL_SIZE = 100;
 const MARGIN_RATIO = 0.035;
 // A border is drawn thicker than scale where its rods would otherwise be illegible.
 const MIN_RIM_RADII = { thumbnail: 1.9, full: 3.2 };
+// Of the rim's perimeter. A thicker border would close the opening of a very small basket.
+const MAX_RIM_RADIUS_RATIO = 0.015;
 const NO_INSETS = { left: 0, right: 0, bottom: 0 };
 
 // Centres the bounds on the canvas where the insets allow it.
@@ -38,8 +40,11 @@ export function createScene(design, canvas) {
   ]);
   const { scale, margin, origin } = fitBounds(bounds, shape.borderHeightMm / 2, canvas);
   const isThumbnail = Math.max(canvas.width, canvas.height) <= MAX_THUMBNAIL_SIZE;
-  const minRimRadius = isThumbnail ? MIN_RIM_RADII.thumbnail : MIN_RIM_RADII.full;
-  const rimRadius = Math.max((shape.borderHeightMm / 2) * scale, minRimRadius);
+  const rimPerimeter = shape.perimeterMm * (1 + shape.wideningPerMm * shape.wallHeightMm) * scale;
+  const rimRadius = Math.max(
+    Math.min((shape.borderHeightMm / 2) * scale, rimPerimeter * MAX_RIM_RADIUS_RATIO),
+    isThumbnail ? MIN_RIM_RADII.thumbnail : MIN_RIM_RADII.full,
+  );
   const halfWidth = bounds.right * scale + rimRadius;
   return {
     shape,
@@ -61,7 +66,12 @@ export function createScene(design, canvas) {
       positions,
       points: points.map(({ x, y }) => ({ x: origin.x + x * scale, y: origin.y + y * scale })),
     })),
+    rimPerimeter,
     rimRadius,
-    bounds: { left: origin.x - halfWidth, right: origin.x + halfWidth },
+    bounds: {
+      left: origin.x - halfWidth,
+      right: origin.x + halfWidth,
+      bottom: origin.y + bounds.bottom * scale,
+    },
   };
 }

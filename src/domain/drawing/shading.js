@@ -1,12 +1,14 @@
-import { joinSubpaths } from './pathData';
+import { createTangent, createStrip, interpolateVertex, joinSubpaths } from './pathData';
 
 // Indexes into a material's tone ramp, darkest first. Rods use the indexes between gap and highlight.
-export const TONES = { shadow: 0, gap: 1, shaded: 4, middle: 6, lit: 8, highlight: 10 };
+export const TONES = { shadow: 0, gap: 1, highlight: 10 };
 
 // Radians from the left towards the viewer.
 const LIGHT_ANGLE = 1.05;
 // A darker outline makes a flat shape read as a round rod.
-const OUTLINE_TONE_RATIO = 0.45;
+const OUTLINE_TONE_RATIO = 0.43;
+
+const HIGHLIGHT = { minBrightness: 0.5, edgeRatio: 0.4, lengthRatio: 0.4, opacity: 0.55 };
 
 // From 0 for a face turned away from the light to 1 for a face turned towards it.
 export function getIllumination(normalAngle) {
@@ -22,12 +24,31 @@ export function createRodPath(subpaths, fillTone, strokeWidth) {
   return createPath(subpaths, { fillTone, strokeTone, strokeWidth });
 }
 
-// Joins rods ({ subpath, brightness }) into one path a tone. brightness 0 to 1 spans tones.
-export function groupRodsByTone(rods, tones, strokeWidth) {
+function createHighlight({ upperEdge, lowerEdge }) {
+  const index = (upperEdge.length - 1) / 2;
+  const centre = interpolateVertex(upperEdge[index], lowerEdge[index], HIGHLIGHT.edgeRatio);
+  return createTangent(upperEdge[index - 1], centre, upperEdge[index + 1], HIGHLIGHT.lengthRatio);
+}
+
+function groupRodsByTone(rods, tones, strokeWidth) {
   const groups = tones.map(() => []);
-  for (const { subpath, brightness } of rods) {
+  rods.forEach(({ upperEdge, lowerEdge, brightness }) => {
     const index = Math.min(Math.floor(brightness * tones.length), tones.length - 1);
-    groups[Math.max(index, 0)].push(subpath);
-  }
+    groups[Math.max(index, 0)].push(createStrip(upperEdge, lowerEdge));
+  });
   return groups.map((subpaths, index) => createRodPath(subpaths, tones[index], strokeWidth));
+}
+
+/**
+ * Joins rods ({ upperEdge, lowerEdge, brightness }) into one path for each tone, plus one for the
+ * highlights. A brightness from 0 to 1 selects from tones.full or tones.thumbnail.
+ */
+export function buildRodPaths(rods, tones, strokeWidth, isThumbnail) {
+  if (isThumbnail) return groupRodsByTone(rods, tones.thumbnail, strokeWidth);
+  const litRods = rods.filter((rod) => rod.brightness > HIGHLIGHT.minBrightness);
+  const paint = { strokeTone: TONES.highlight, strokeWidth, opacity: HIGHLIGHT.opacity };
+  return [
+    ...groupRodsByTone(rods, tones.full, strokeWidth),
+    createPath(litRods.map(createHighlight), paint),
+  ];
 }

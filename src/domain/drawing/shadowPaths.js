@@ -3,18 +3,16 @@ import { createCurve, createVertex } from './pathData';
 import { createPath, TONES } from './shading';
 import { sampleRulings } from './surface';
 
-// Stacked translucent shapes stand in for a blur, which react-native-svg renders slowly.
-// spread is in multiples of the scene's margin.
+// Stacked translucent shapes avoid a blur filter. A spread of 1 reaches across the scene's margin.
 const LAYERS = {
   full: [
-    { spread: 1, opacity: 0.06 },
-    { spread: 0.65, opacity: 0.09 },
-    { spread: 0.3, opacity: 0.16 },
+    { spread: 1, opacity: 0.08 },
+    { spread: 0.5, opacity: 0.16 },
   ],
-  thumbnail: [{ spread: 0.7, opacity: 0.16 }],
+  thumbnail: [{ spread: 0.9, opacity: 0.16 }],
 };
-const WIDTH_RATIO = 1.5;
-const SHIFT_RATIO = 1;
+// The light comes from the left, so the shadow shifts to the right.
+const EXTENT = { horizontal: 0.65, vertical: 0.5, shift: 0.35 };
 
 export function buildShadowPaths({ wall, margin, isThumbnail }) {
   const rulings = sampleRulings(wall, FULL_RANGE);
@@ -22,8 +20,8 @@ export function buildShadowPaths({ wall, margin, isThumbnail }) {
     const distance = spread * margin;
     const vertices = rulings.map(({ x, y, normalAngle }) =>
       createVertex(
-        x + (distance * (SHIFT_RATIO - WIDTH_RATIO * Math.cos(normalAngle))) / 2.5,
-        y + (distance * Math.sin(normalAngle)) / 2,
+        x + distance * (EXTENT.shift - EXTENT.horizontal * Math.cos(normalAngle)),
+        y + distance * EXTENT.vertical * Math.sin(normalAngle),
       ),
     );
     return createPath([createCurve(vertices)], { fillTone: TONES.shadow, opacity });

@@ -4,8 +4,10 @@ import { getRuling, getRulingPoint } from './surface';
 
 const MIN_STAKE_WIDTH = 1.3;
 // Ratios of the butt diameter.
-const WIDTH_RATIOS = { woven: 0.85, tip: 0.45 };
-const TIP_HEIGHT_NOISE = 0.025;
+const WIDTH_RATIOS = { woven: 0.95, tip: 0.6 };
+const TIP_HEIGHT_NOISE = 0.015;
+// On a finished basket, weavers hide the stakes within this fraction of the perimeter of its edges.
+const SILHOUETTE_INSET = 0.03;
 
 export function getStakeWidth({ shape, scale }) {
   return Math.max(shape.stakeDiameterMm * WIDTH_RATIOS.woven * scale, MIN_STAKE_WIDTH);
@@ -23,18 +25,27 @@ export function createStraightRod(start, end, startWidth, endWidth = startWidth)
   ]);
 }
 
+export function listStakeIndexes({ start, end }, stakeCount) {
+  const firstIndex = Math.ceil(start * stakeCount);
+  return mapIndexes(Math.ceil(end * stakeCount) - firstIndex, (offset) => firstIndex + offset);
+}
+
 export function buildStakes(scene, range, stakeCount) {
   const { shape, wall } = scene;
   if (!range || !shape.hasStakes) return [];
-  const width = getStakeWidth(scene);
-  const firstIndex = Math.ceil(range.start * stakeCount);
-  return mapIndexes(Math.ceil(range.end * stakeCount) - firstIndex, (offset) => {
-    const ruling = getRuling(wall, (firstIndex + offset) / stakeCount);
+  const spacing = (shape.perimeterMm * scene.scale) / stakeCount;
+  const width = Math.min(getStakeWidth(scene), spacing / 2);
+  const startMm = Math.min(shape.stakeDiameterMm, shape.wallHeightMm) / 2;
+  const inset = shape.border ? SILHOUETTE_INSET : 0;
+  const visibleRange = { start: range.start + inset, end: range.end - inset };
+  return listStakeIndexes(visibleRange, stakeCount).map((index) => {
+    const ruling = getRuling(wall, index / stakeCount);
+    const start = getRulingPoint(ruling, startMm);
     if (shape.border) {
-      return createStraightRod(ruling, getRulingPoint(ruling, shape.stakeHeightMm), width);
+      return createStraightRod(start, getRulingPoint(ruling, shape.stakeHeightMm), width);
     }
-    const heightRatio = 1 - TIP_HEIGHT_NOISE * (1 + getNoise(firstIndex + offset));
+    const heightRatio = 1 - TIP_HEIGHT_NOISE * (1 + getNoise(index));
     const tip = getRulingPoint(ruling, shape.stakeHeightMm * heightRatio);
-    return createStraightRod(ruling, tip, width, width * WIDTH_RATIOS.tip);
+    return createStraightRod(start, tip, width, width * WIDTH_RATIOS.tip);
   });
 }

@@ -1,6 +1,6 @@
 // A surface is an array of rulings at equal steps of position. A ruling is the straight line that
 // a stake or base stick follows on the canvas: an origin (x, y) and a step (dx, dy) for each mm.
-import { createStrip, createVertex } from './pathData';
+import { createPolyline, createStrip, createVertex } from './pathData';
 import { interpolate, sampleRange } from './sampling';
 
 const CURVES_PER_PERIMETER = 20;
@@ -42,8 +42,20 @@ export function createSurfaceStrip(surface, range, startMm, endMm) {
   const rulings = sampleRulings(surface, range);
   return createStrip(
     rulings.map((ruling) => getRulingVertex(ruling, startMm)),
-    rulings.map((ruling) => getRulingVertex(ruling, endMm)).reverse(),
+    rulings.map((ruling) => getRulingVertex(ruling, endMm)),
   );
+}
+
+/** A cheaper strip, for a range narrow enough to treat as flat. */
+export function createSurfaceQuad(surface, range, startMm, endMm) {
+  const left = getRuling(surface, range.start);
+  const right = getRuling(surface, range.end);
+  return createPolyline([
+    getRulingVertex(left, startMm),
+    getRulingVertex(left, endMm),
+    getRulingVertex(right, endMm),
+    getRulingVertex(right, startMm),
+  ]);
 }
 
 // Splits the wall by its normal into the ranges whose outer and inner faces are towards the viewer.

@@ -3,26 +3,36 @@
 const PAIRING = {
   length: 1.76,
   period: 1,
-  slant: 0.86,
-  thickness: 0.62,
+  slant: 0.84,
+  thickness: 0.68,
   rodOffsets: [0],
   isSlantAlternating: false,
-  minRowPitch: 4.6,
+  isSpiral: false,
+  hasGrooves: true,
+  minRowPitch: 5.4,
 };
-const RANDING = { ...PAIRING, period: 2, slant: 0, thickness: 1.3, minRowPitch: 2.4 };
-const SLEWING = { ...RANDING, thickness: 0.62, rodOffsets: [-0.33, 0.33], minRowPitch: 4.4 };
+const RANDING = { ...PAIRING, period: 2, slant: 0, thickness: 1.4, minRowPitch: 2.5 };
+const SLEWING = { ...RANDING, thickness: 0.72, rodOffsets: [-0.35, 0.35], minRowPitch: 4.6 };
+const WALE = {
+  ...PAIRING,
+  length: 2.7,
+  slant: 1,
+  thickness: 0.49,
+  hasGrooves: false,
+  minRowPitch: 7.4,
+};
 
 export const WEAVE_PATTERNS = {
   pairing: PAIRING,
   randing: RANDING,
   slewing: SLEWING,
-  'three-rod-wale': { ...PAIRING, length: 2.8, slant: 1.15, thickness: 0.5, minRowPitch: 6.4 },
-  'four-rod-wale': { ...PAIRING, length: 3.8, slant: 1.3, thickness: 0.42, minRowPitch: 8 },
+  'three-rod-wale': WALE,
+  'four-rod-wale': { ...WALE, length: 3.7, thickness: 0.36, minRowPitch: 10 },
   'chain-pairing': { ...PAIRING, isSlantAlternating: true },
 };
 
-const SET_SPIRAL_SLANT = 1.2;
+const SET_SPIRAL_SLANT = 0.7;
 
 export function addSetSpiral(pattern) {
-  return { ...pattern, slant: SET_SPIRAL_SLANT / pattern.rodOffsets.length };
+  return { ...pattern, isSpiral: true, slant: SET_SPIRAL_SLANT / pattern.rodOffsets.length };
 }

@@ -1,6 +1,5 @@
 // A panel is one weave on part of a surface:
 // { surface, range, pattern, startMm, endMm, rowCount, columnCount, getBrightness, ... }.
-import { createStrip } from './pathData';
 import { getNoise, sampleRange } from './sampling';
 import { getRuling, getRulingVertex } from './surface';
 
@@ -11,10 +10,21 @@ const FILL_RATIO = 0.86;
 // How far, in points, the middle of a stroke stands out from the wall.
 const RELIEF = 1;
 const STACK_TAPER = 0.45;
-const COLUMNS_PER_ROD = 7;
+const ROD_COLUMNS = { length: 7, stagger: 3 };
+const SPIRAL = { shade: 0.26, rowsPerColumn: 2, phasePerRow: 0.55 };
 const BRIGHTNESS_NOISE = { rod: 0.17, stroke: 0.07 };
-const BUCKLE = { amplitude: 0.55, waveCount: 7, phasePerRow: 0.3 };
-const GAPS = { thicknessRatio: 0.6, rowNoise: 0.28 };
+const BUCKLE = { amplitude: 0.5, waveCount: 6, phasePerRow: 0.3 };
+const GAPS = { thicknessRatio: 0.72, rowNoise: 0.28 };
+
+/** The number of quadratic curves that follow a bend of turnAngle radians closely. */
+export function countCurves(turnAngle) {
+  return 1 + Math.floor(turnAngle / MAX_CURVE_ANGLE);
+}
+
+function measureTurn(surface, start, end) {
+  const turn = getRuling(surface, end).normalAngle - getRuling(surface, start).normalAngle;
+  return Math.acos(Math.cos(turn));
+}
 
 // Samples the part of a column's stroke that lies in the range. offset runs from -1 to 1 along it.
 function sampleColumn({ surface, range, pattern, columnCount }, columnIndex) {
@@ -24,8 +34,10 @@ function sampleColumn({ surface, range, pattern, columnCount }, columnIndex) {
   const end = Math.min((centre + halfLength) / columnCount, range.end);
   if ((end - start) * columnCount < MIN_VISIBLE_LENGTH) return null;
 
-  const turn = getRuling(surface, end).normalAngle - getRuling(surface, start).normalAngle;
-  const curveCount = 1 + Math.floor(Math.acos(Math.cos(turn)) / MAX_CURVE_ANGLE);
+  // The sharper half decides, because a square corner can lie within either half.
+  const middle = (start + end) / 2;
+  const halfTurn = Math.max(measureTurn(surface, start, middle), measureTurn(surface, middle, end));
+  const curveCount = countCurves(2 * halfTurn);
   return sampleRange({ start, end }, 2 * curveCount, (position) => {
     const offset = (position * columnCount - centre) / halfLength;
     const fullness = 1 - offset * offset;
@@ -37,11 +49,20 @@ function sampleColumn({ surface, range, pattern, columnCount }, columnIndex) {
 
 function getRowDisplacement(panel, columnIndex, rowIndex) {
   if (panel.isBuckled) {
-    const fade = Math.sin((Math.PI * (rowIndex + 0.5)) / panel.rowCount);
+    const fade = Math.sin((Math.PI * rowIndex) / panel.rowCount);
     const phase = (2 * Math.PI * BUCKLE.waveCount * columnIndex) / panel.columnCount;
     return BUCKLE.amplitude * fade * Math.sin(phase + rowIndex * BUCKLE.phasePerRow);
   }
   return panel.hasGaps ? GAPS.rowNoise * getNoise(columnIndex, rowIndex) : 0;
+}
+
+// A rod keeps its shade for several strokes. In sets, the rods form bands that climb the wall.
+function getRodShade(pattern, columnIndex, row) {
+  if (pattern.isSpiral) {
+    return SPIRAL.shade * Math.sin((row - SPIRAL.rowsPerColumn * columnIndex) * SPIRAL.phasePerRow);
+  }
+  const rodIndex = Math.floor((columnIndex + ROD_COLUMNS.stagger * row) / ROD_COLUMNS.length);
+  return BRIGHTNESS_NOISE.rod * getNoise(rodIndex, row);
 }
 
 function traceStroke(samples, centreMm, riseMm, stackOffsetMm, radiusMm) {
@@ -49,11 +70,12 @@ function traceStroke(samples, centreMm, riseMm, stackOffsetMm, radiusMm) {
   const lowerEdge = [];
   for (let index = 0; index < samples.length; index += 1) {
     const { ruling, offset, fullness } = samples[index];
-    const axisMm = centreMm + riseMm * offset + stackOffsetMm * (1 - STACK_TAPER * offset * offset);
+    const stackMm = stackOffsetMm * (1 - STACK_TAPER * offset * offset);
+    const axisMm = Math.max(centreMm + riseMm * offset + stackMm, 0);
     upperEdge.push(getRulingVertex(ruling, axisMm + radiusMm * fullness));
     lowerEdge.push(getRulingVertex(ruling, axisMm - radiusMm * fullness));
   }
-  return createStrip(upperEdge, lowerEdge.reverse());
+  return { upperEdge, lowerEdge };
 }
 
 function buildColumnRods(panel, columnIndex, samples) {
@@ -69,13 +91,20 @@ function buildColumnRods(panel, columnIndex, samples) {
     const centreMm = startMm + row * rowMm;
     const direction = pattern.isSlantAlternating && rowIndex % 2 === 1 ? -1 : 1;
     const riseMm = (direction * pattern.slant * rowMm) / 2;
-    const rodIndex = Math.floor((columnIndex + 3 * rowIndex) / COLUMNS_PER_ROD);
     for (const rodOffset of pattern.rodOffsets) {
+      const { upperEdge, lowerEdge } = traceStroke(
+        samples,
+        centreMm,
+        riseMm,
+        rodOffset * rowMm,
+        radiusMm,
+      );
       rods.push({
-        subpath: traceStroke(samples, centreMm, riseMm, rodOffset * rowMm, radiusMm),
+        upperEdge,
+        lowerEdge,
         brightness:
           panel.getBrightness(ruling.normalAngle, centreMm) +
-          BRIGHTNESS_NOISE.rod * getNoise(rodIndex, rowIndex + rodOffset) +
+          getRodShade(pattern, columnIndex, rowIndex + rodOffset) +
           BRIGHTNESS_NOISE.stroke * getNoise(rowIndex, columnIndex),
       });
     }
