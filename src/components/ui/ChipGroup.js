@@ -1,33 +1,13 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-
-import { spacing } from '../../styles/metrics';
 import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
 
-/** One choice among options ([{ id, name }]). Wraps, or scrolls edge to edge if isScrollable. */
+/** One choice among options ([{ id, name }]). */
 export function ChipGroup({ label, options, selectedId, onSelect, isScrollable = false }) {
-  const group = (
-    <View role="radiogroup" aria-label={label} style={isScrollable ? styles.line : styles.wrapped}>
+  return (
+    <ChipRow role="radiogroup" label={label} isScrollable={isScrollable}>
       {options.map(({ id, name }) => (
         <Chip key={name} label={name} isSelected={id === selectedId} onPress={() => onSelect(id)} />
       ))}
-    </View>
-  );
-  if (!isScrollable) return group;
-
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-    >
-      {group}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  line: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});
