@@ -21,3 +21,8 @@ export function getStructure(structureId) {
   if (entry?.kind !== 'structure') throw new Error(`Unknown structureId: ${structureId}`);
   return entry;
 }
+
+/** Returns null for a material that is unknown or is not soaked. */
+export function findSoakHourRange(materialId, sizeId) {
+  return findLibraryEntry(materialId)?.soakHourRangeBySizeId?.[sizeId] ?? null;
+}

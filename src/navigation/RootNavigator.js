@@ -4,6 +4,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { wrapInErrorBoundary } from '../components/layout/ErrorBoundary';
 import { SheetProvider } from '../components/ui/SheetProvider';
 import { useAppearance } from '../context/AppearanceContext';
+import { CuttingListScreen } from '../screens/CuttingListScreen';
+import { LibraryDetailScreen } from '../screens/LibraryDetailScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
 import { navigationThemes } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
@@ -18,6 +20,8 @@ export function RootNavigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={wrapInErrorBoundary}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Preferences" component={PreferencesScreen} />
+          <Stack.Screen name="CuttingList" component={CuttingListScreen} />
+          <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
         </Stack.Navigator>
       </SheetProvider>
     </NavigationContainer>

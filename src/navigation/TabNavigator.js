@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { wrapInErrorBoundary } from '../components/layout/ErrorBoundary';
 import { BenchScreen } from '../screens/BenchScreen';
+import { LibraryScreen } from '../screens/LibraryScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -14,6 +15,7 @@ export function TabNavigator() {
       screenLayout={wrapInErrorBoundary}
     >
       <Tab.Screen name="Bench" component={BenchScreen} />
+      <Tab.Screen name="Library" component={LibraryScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NUMBER_FORMATS } from '../../config/numberFormats';
+import { scaleCuttingList } from '../../domain/cuttingList';
+import { describeFinishedHeight, describeSizeTotal } from '../../domain/descriptions/cuttingTotals';
+import { useSettings } from '../../hooks/queries/useSettings';
+import { spacing } from '../../styles/metrics';
+import { Card } from '../ui/Card';
+import { NumberStepper } from '../ui/NumberStepper';
+import { Text } from '../ui/Text';
+import { ValueList } from '../ui/ValueList';
+import { CuttingRow } from './CuttingRow';
+import { CuttingSummary } from './CuttingSummary';
+
+const BASKET_COUNT_RANGE = { min: 1, max: 99, step: 1 };
+
+/** cuttingList is for one basket; the view scales it by its own basket count. */
+export function CuttingListView({ cuttingList, materialId }) {
+  const { units } = useSettings();
+  const [basketCount, setBasketCount] = useState(1);
+  const batchList = scaleCuttingList(cuttingList, basketCount);
+  const { rows, sizeTotals, weightKgRange } = batchList;
+  const digitCount = Math.max(...rows.map(({ rodCount }) => String(rodCount).length));
+
+  return (
+    <>
+      <CuttingSummary
+        cuttingList={batchList}
+        materialId={materialId}
+        basketCount={basketCount}
+        units={units}
+      />
+      <Card style={styles.rowsCard}>
+        <View>
+          {rows.map((row) => (
+            <CuttingRow
+              key={`${row.stage}-${row.sizeId}`}
+              row={row}
+              digitCount={digitCount}
+              units={units}
+            />
+          ))}
+        </View>
+        <Text preset="annotation" color="textSecondary">
+          {describeFinishedHeight(batchList, units)}
+        </Text>
+      </Card>
+      <Card title={weightKgRange ? 'To order' : 'To gather'}>
+        <NumberStepper
+          label="Baskets"
+          hint="For a batch or class"
+          value={basketCount}
+          range={BASKET_COUNT_RANGE}
+          format={NUMBER_FORMATS.count}
+          onChange={setBasketCount}
+        />
+        <ValueList items={sizeTotals.map((total) => describeSizeTotal(total, materialId, units))} />
+        <Text color="textSecondary">
+          These are estimates. Rods of one length vary in thickness, so allow extra to pick matched
+          stakes from.
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rowsCard: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { getRodSize } from '../../content/rodSizes';
+import { describeCuttingRow } from '../../domain/descriptions/cuttingList';
+import { formatCount } from '../../domain/text';
+import { spacing } from '../../styles/metrics';
+import { Icon } from '../ui/Icon';
+import { RuledRow } from '../ui/RuledRow';
+import { Text } from '../ui/Text';
+import { ToneBadge } from '../ui/ToneBadge';
+import { Touchable } from '../ui/Touchable';
+
+export function CuttingRow({ row, digitCount, units }) {
+  const navigation = useNavigation();
+  const { title, detail, termId, shortfall } = describeCuttingRow(row, units);
+  const sizeLabel = getRodSize(row.sizeId).label;
+  const heading = `${title}: ${formatCount(row.rodCount, 'rod')} of ${sizeLabel}`;
+
+  return (
+    <Touchable
+      role="link"
+      aria-label={[heading, detail, shortfall].filter(Boolean).join('. ')}
+      accessibilityHint="Opens its glossary term"
+      onPress={() => navigation.push('TermDetail', { termId })}
+    >
+      <RuledRow number={row.rodCount} digitCount={digitCount}>
+        <View style={styles.content}>
+          <View style={styles.texts}>
+            <View style={styles.heading}>
+              <Text preset="bodyStrong" style={styles.title}>
+                {title}
+              </Text>
+              <Text preset="caption" color="textSecondary">
+                {sizeLabel}
+              </Text>
+            </View>
+            <Text preset="caption" color="textSecondary">
+              {detail}
+            </Text>
+            {shortfall ? <ToneBadge label={shortfall} tone="warning" /> : null}
+          </View>
+          <Icon name="info" size={20} color="textSecondary" />
+        </View>
+      </RuledRow>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+});

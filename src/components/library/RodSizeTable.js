@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+
+import { ROD_SIZES } from '../../content/rodSizes';
+import { createStylesHook } from '../../context/AppearanceContext';
+import { describeSoakRange, formatQuantity } from '../../domain/descriptions/quantities';
+import { formatLength } from '../../domain/length';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { spacing } from '../../styles/metrics';
+import { Text } from '../ui/Text';
+import { ValueList } from '../ui/ValueList';
+
+function listColumns({ soakHourRangeBySizeId }, units) {
+  const columns = [
+    { title: 'Butt', formatCell: (size) => formatLength(size.buttDiameterMm, units) },
+    { title: 'Usable', formatCell: (size) => formatLength(size.usableLengthMm, units) },
+  ];
+  if (!soakHourRangeBySizeId) return columns;
+
+  const formatSoak = ({ id }) => formatQuantity(describeSoakRange(soakHourRangeBySizeId[id]));
+  return [...columns, { title: 'Soak', formatCell: formatSoak }];
+}
+
+export function RodSizeTable({ material, units }) {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const columns = listColumns(material, units);
+  const describeSize = (size) =>
+    columns.map(({ title, formatCell }) => `${title} ${formatCell(size)}`).join('. ');
+
+  if (isLargeText) {
+    return (
+      <ValueList
+        items={ROD_SIZES.map((size) => ({ label: size.label, note: describeSize(size) }))}
+      />
+    );
+  }
+  return (
+    <View>
+      <View aria-hidden style={styles.row}>
+        <Text preset="caption" color="textSecondary" style={styles.lengthCell}>
+          Rod
+        </Text>
+        {columns.map(({ title }) => (
+          <Text key={title} preset="caption" color="textSecondary" style={styles.cell}>
+            {title}
+          </Text>
+        ))}
+      </View>
+      {ROD_SIZES.map((size) => (
+        <View
+          key={size.id}
+          accessible
+          role="group"
+          aria-label={`${size.label}. ${describeSize(size)}`}
+          style={[styles.row, styles.bodyRow]}
+        >
+          <Text preset="bodyStrong" style={styles.lengthCell}>
+            {size.label}
+          </Text>
+          {columns.map(({ title, formatCell }) => (
+            <Text key={title} style={styles.cell}>
+              {formatCell(size)}
+            </Text>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', paddingBottom: spacing.sm },
+  bodyRow: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  lengthCell: { flex: 2 },
+  cell: { flex: 5, textAlign: 'right' },
+}));

@@ -1,0 +1,41 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { createStylesHook } from '../../context/AppearanceContext';
+import { spacing } from '../../styles/metrics';
+import { MAX_FONT_SCALE, Text } from './Text';
+
+const DIGIT_WIDTH = 14;
+
+/** A notebook line: number in the red margin, which fits digitCount digits, then children. */
+export function RuledRow({ number, digitCount = 1, children }) {
+  const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return (
+    <View style={styles.row}>
+      <Text
+        preset="title"
+        style={[styles.number, { minWidth: digitCount * DIGIT_WIDTH * fontScale }]}
+      >
+        {number}
+      </Text>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  number: { alignSelf: 'center', textAlign: 'right' },
+  content: {
+    flex: 1,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.marginLine,
+  },
+}));
