@@ -15,6 +15,8 @@ const GLYPH_NAMES = {
   close: 'close',
   collapse: 'chevron-up',
   copy: 'content-copy',
+  cover: 'bookmark',
+  coverOff: 'bookmark-outline',
   cut: 'content-cut',
   delete: 'trash-can-outline',
   edit: 'pencil-outline',
@@ -27,12 +29,15 @@ const GLYPH_NAMES = {
   glossary: 'book-alphabet',
   info: 'information-outline',
   library: 'book-open-page-variant-outline',
+  photoMissing: 'image-off-outline',
   privacy: 'cellphone-lock',
   search: 'magnify',
   settings: 'cog-outline',
   subtract: 'minus',
   warning: 'alert-outline',
   water: 'water-outline',
+  zoomIn: 'magnify-plus-outline',
+  zoomOut: 'magnify-minus-outline',
 };
 
 /** Decorative: the control that contains an icon carries the label. color is a palette key. */

@@ -1,0 +1,62 @@
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { useShowToast } from '../../context/ToastContext';
+import { describeImportProgress } from '../../domain/descriptions/photos';
+import { MAX_PHOTO_COUNT } from '../../domain/project';
+import { formatCount } from '../../domain/text';
+import { usePhotoImport } from '../../hooks/queries/usePhotoImport';
+import { usePhotos } from '../../hooks/queries/usePhotos';
+import { useSheet } from '../../hooks/useSheet';
+import { spacing } from '../../styles/metrics';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+
+const LIMIT_MESSAGE = `This project has ${MAX_PHOTO_COUNT} photos, the most it can hold. Delete one to add another.`;
+
+/** The button, with its source chooser, progress and messages. */
+export function AddPhotoButton({ project }) {
+  const sheet = useSheet();
+  const { data: photos } = usePhotos(project.id);
+  const { importPhotos, isImporting, progress, result, failure } = usePhotoImport(project.id);
+  const isAtLimit = photos?.length >= MAX_PHOTO_COUNT && !isImporting;
+  const hasSucceeded = result?.savedCount > 0 && result.failedCount === 0;
+
+  return (
+    <View style={styles.container}>
+      <Button
+        label={progress ? describeImportProgress(progress) : 'Add photo'}
+        icon="camera"
+        variant="secondary"
+        isBusy={isImporting}
+        isDisabled={isAtLimit}
+        onPress={sheet.open}
+      />
+      {failure && <FailureBanner {...failure} hasSettingsLink={result?.canAskAgain === false} />}
+      {hasSucceeded && (
+        <Banner
+          isAlert
+          tone="primary"
+          message={`${formatCount(result.savedCount, 'photo')} added`}
+        />
+      )}
+      {isAtLimit && <Banner message={LIMIT_MESSAGE} />}
+      {sheet.isOpen && <PhotoSourceSheet controller={sheet} onSelect={importPhotos} />}
+    </View>
+  );
+}
+
+function FailureBanner({ hasSettingsLink, ...bannerProps }) {
+  const showToast = useShowToast();
+
+  function openSettings() {
+    Linking.openSettings().catch(() =>
+      showToast({ tone: 'warning', message: 'Open your phone’s Settings app and choose Withy.' }),
+    );
+  }
+
+  const action = hasSettingsLink ? { label: 'Open settings', onPress: openSettings } : null;
+  return <Banner isAlert action={action} {...bannerProps} />;
+}
+
+const styles = StyleSheet.create({ container: { gap: spacing.sm } });
