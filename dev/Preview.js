@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { createSqliteStorage } from '../src/adapters/sqliteStorage';
 import { App } from '../src/App';
+import { loadSampleProjects } from './sampleProjects';
 import { dateInput } from './standIns/dateInput';
 import { createFileChooserPhotoSource } from './standIns/fileChooserPhotoSource';
 import { createIndexedDbFileStore } from './standIns/indexedDbFileStore';
@@ -17,6 +18,7 @@ async function createPreviewAdapters() {
     generateId: randomUUID,
     dateInput,
   };
+  if (new URLSearchParams(window.location.search).has('sample')) await loadSampleProjects(adapters);
   // Browser tests and benchmarks reach the adapters through this global.
   window.withyAdapters = adapters;
   return adapters;

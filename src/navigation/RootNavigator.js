@@ -7,6 +7,7 @@ import { useAppearance } from '../context/AppearanceContext';
 import { CuttingListScreen } from '../screens/CuttingListScreen';
 import { LibraryDetailScreen } from '../screens/LibraryDetailScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
+import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { navigationThemes } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 
@@ -20,6 +21,7 @@ export function RootNavigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={wrapInErrorBoundary}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Preferences" component={PreferencesScreen} />
+          <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
           <Stack.Screen name="CuttingList" component={CuttingListScreen} />
           <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
         </Stack.Navigator>

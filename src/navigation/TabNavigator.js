@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { wrapInErrorBoundary } from '../components/layout/ErrorBoundary';
 import { BenchScreen } from '../screens/BenchScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
+import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -16,6 +17,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Bench" component={BenchScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Projects" component={ProjectsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,54 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useSettings } from '../../hooks/queries/useSettings';
+import { spacing } from '../../styles/metrics';
+import { contentColumnStyle } from '../layout/Screen';
+import { NEW_PROJECT_BUTTON_CLEARANCE } from './NewProjectButton';
+import { ProjectRow } from './ProjectRow';
+
+// Each row draws a basket, so rows are mounted in small batches and only near the viewport.
+const WINDOW_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 5 };
+
+export function ProjectList({ projects, header, placeholder, onEndReached }) {
+  const navigation = useNavigation();
+  const { units } = useSettings();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const openProject = useCallback(
+    (projectId) => navigation.navigate('ProjectDetail', { projectId }),
+    [navigation],
+  );
+  const renderRow = useCallback(
+    ({ item }) => <ProjectRow project={item} units={units} onOpen={openProject} />,
+    [units, openProject],
+  );
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="project-list"
+      data={projects}
+      renderItem={renderRow}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={placeholder}
+      ItemSeparatorComponent={RowSeparator}
+      onEndReached={onEndReached}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[contentColumnStyle, styles.content]}
+      {...WINDOW_PROPS}
+    />
+  );
+}
+
+function RowSeparator() {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg, paddingBottom: NEW_PROJECT_BUTTON_CLEARANCE },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  separator: { height: spacing.md },
+});

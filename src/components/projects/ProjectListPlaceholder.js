@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { DEFAULT_DESIGN } from '../../domain/design';
+import { BasketThumbnail } from '../drawing/BasketThumbnail';
+import { EmptyState } from '../ui/EmptyState';
+import { IconDisc } from '../ui/IconDisc';
+import { Skeleton } from '../ui/Skeleton';
+
+const PICTURE_DESIGN = { ...DEFAULT_DESIGN, rounds: 22, flareMm: 90, handleId: 'bow' };
+const PICTURE_SIZE = 160;
+
+/** What the project list shows while it has no rows. */
+export function ProjectListPlaceholder({ isLoading, isFiltered, onClearFilter }) {
+  const navigation = useNavigation();
+
+  if (isLoading) return <Skeleton label="Loading your baskets" />;
+  if (isFiltered) {
+    return (
+      <EmptyState
+        picture={<IconDisc icon="search" tone="neutral" />}
+        title="No baskets match"
+        message="Try another word or another status."
+        action={{ label: 'Show all baskets', variant: 'secondary', onPress: onClearFilter }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      picture={<BasketThumbnail design={PICTURE_DESIGN} size={PICTURE_SIZE} />}
+      title="No baskets yet"
+      message="Each basket you save keeps its design, cutting list, notes and photos here."
+      action={{ label: 'Plan one on the Bench', onPress: () => navigation.navigate('Bench') }}
+    />
+  );
+}

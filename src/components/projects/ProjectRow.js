@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getStatusName } from '../../domain/descriptions/project';
+import { formatLength } from '../../domain/length';
+import { spacing } from '../../styles/metrics';
+import { BasketThumbnail } from '../drawing/BasketThumbnail';
+import { LIST_CARD_PICTURE_SIZE, ListCard } from '../ui/ListCard';
+import { Text } from '../ui/Text';
+import { ToneBadge } from '../ui/ToneBadge';
+import { STATUS_APPEARANCE } from './statusAppearance';
+
+export const ProjectRow = memo(function ProjectRow({ project, units, onOpen }) {
+  const { tone, edgeColor } = STATUS_APPEARANCE[project.status];
+  const statusName = getStatusName(project.status);
+  const diameter = formatLength(project.diameterMm, units);
+
+  return (
+    <ListCard
+      title={project.name}
+      label={`${project.name}, ${statusName}, ${diameter}`}
+      picture={<BasketThumbnail design={project} size={LIST_CARD_PICTURE_SIZE} />}
+      edgeColor={edgeColor}
+      onPress={() => onOpen(project.id)}
+    >
+      <View style={styles.facts}>
+        <ToneBadge label={statusName} tone={tone} />
+        <Text preset="caption" color="textSecondary">
+          {diameter}
+        </Text>
+      </View>
+    </ListCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+});
