@@ -8,6 +8,7 @@ import { CuttingListScreen } from '../screens/CuttingListScreen';
 import { LibraryDetailScreen } from '../screens/LibraryDetailScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
+import { TermDetailScreen } from '../screens/TermDetailScreen';
 import { navigationThemes } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 
@@ -24,6 +25,7 @@ export function RootNavigator() {
           <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
           <Stack.Screen name="CuttingList" component={CuttingListScreen} />
           <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
+          <Stack.Screen name="TermDetail" component={TermDetailScreen} />
         </Stack.Navigator>
       </SheetProvider>
     </NavigationContainer>

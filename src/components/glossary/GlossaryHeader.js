@@ -1,0 +1,67 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { hasActiveFilter } from '../../domain/glossaryFilter';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { spacing } from '../../styles/metrics';
+import { BasketParts } from '../drawing/BasketParts';
+import { SquaredGrid } from '../drawing/SquaredGrid';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { SearchField } from '../ui/SearchField';
+import { Text } from '../ui/Text';
+import { GlossaryChips } from './GlossaryChips';
+import { GlossarySummary } from './GlossaryPanels';
+
+// In a shorter window, the chips and the keyboard together leave no room for results.
+const MIN_HEIGHT_FOR_CHIPS_WITH_KEYBOARD = 700;
+
+export function GlossaryHeader({
+  filter,
+  favourites,
+  onChangeFilter,
+  onOpenTerm,
+  onFocusSearch,
+  onSummaryLayout,
+}) {
+  const { height } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const shouldShowChips = !isKeyboardVisible || height >= MIN_HEIGHT_FOR_CHIPS_WITH_KEYBOARD;
+  const { query, ...chipFilter } = filter;
+
+  return (
+    <View style={styles.header}>
+      <View onLayout={onSummaryLayout} style={styles.summary}>
+        <GlossarySummary favouriteCount={favourites.isSuccess ? favourites.termIds.length : '–'} />
+      </View>
+      <SearchField
+        label="Search the glossary"
+        value={query}
+        onChangeText={(text) => onChangeFilter({ query: text })}
+        onFocus={onFocusSearch}
+      />
+      {shouldShowChips && <GlossaryChips {...chipFilter} onChange={onChangeFilter} />}
+      {favourites.isError && (
+        <Banner
+          tone="danger"
+          message="Your favourites could not be read."
+          action={{ label: 'Try again', onPress: favourites.refetch }}
+        />
+      )}
+      {/* Hidden, not unmounted: clearing the search would otherwise rebuild the drawing. */}
+      <Card style={[styles.parts, hasActiveFilter(filter) && styles.hidden]}>
+        <SquaredGrid />
+        <Text preset="heading" role="heading">
+          Parts of a basket
+        </Text>
+        <BasketParts onSelectTerm={onOpenTerm} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  summary: { paddingTop: spacing.lg },
+  parts: { gap: 0, padding: spacing.md, overflow: 'hidden' },
+  hidden: { display: 'none' },
+});

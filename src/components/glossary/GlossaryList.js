@@ -1,0 +1,124 @@
+import { useMemo } from 'react';
+import { FlatList, Keyboard, View, useWindowDimensions } from 'react-native';
+
+import { createStylesHook } from '../../context/AppearanceContext';
+import { buildGlossaryRows } from '../../domain/glossaryRows';
+import { useSetFavourite } from '../../hooks/queries/useFavourites';
+import { radii, spacing } from '../../styles/metrics';
+import { contentColumnStyle } from '../layout/Screen';
+import { Text } from '../ui/Text';
+import { LetterRow, TermRow, calculateRowHeights } from './GlossaryRows';
+import { LETTER_INDEX_CLEARANCE, LetterIndex } from './LetterIndex';
+
+// In screen heights. Every mounted row can change on a keystroke, so the window is small.
+const WINDOW_SIZE = 3;
+const INITIAL_ROW_COUNT = 8;
+
+// Keying terms by index lets a keystroke update the mounted rows instead of replacing them.
+function getRowKey({ letter }, index) {
+  return letter ?? String(index);
+}
+
+/** scroll comes from useGlossaryScroll. hasLetters adds sticky letters and the jump index. */
+export function GlossaryList({
+  terms,
+  title,
+  hasLetters,
+  favouriteTermIds,
+  scroll,
+  header,
+  emptyState,
+  onOpenTerm,
+}) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const setFavourite = useSetFavourite();
+  const { listRef, measureList, measureHeader, minContentHeight, getItemLayout } = scroll;
+  const rows = useMemo(
+    () => buildGlossaryRows(terms, { hasLetters, ...calculateRowHeights(fontScale) }),
+    [terms, hasLetters, fontScale],
+  );
+  const letterRows = rows.filter(({ letter }) => letter);
+
+  function renderRow({ item: { letter, term, length } }) {
+    if (letter) return <LetterRow letter={letter} height={length} />;
+    return (
+      <TermRow
+        term={term}
+        height={length}
+        isFavourite={favouriteTermIds.includes(term.id)}
+        onOpen={onOpenTerm}
+        onSetFavourite={setFavourite}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemLayout={getItemLayout}
+        // Index 0 is the list header.
+        stickyHeaderIndices={letterRows.map((row) => rows.indexOf(row) + 1)}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
+        // Android's default detaches off-screen views, which would blur the search field.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        onLayout={measureList}
+        contentContainerStyle={[
+          contentColumnStyle,
+          styles.content,
+          { minHeight: minContentHeight },
+        ]}
+        ListHeaderComponent={
+          <View onLayout={measureHeader}>
+            {header}
+            {rows.length > 0 && <PageHeading title={title} />}
+          </View>
+        }
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={rows.length > 0 ? <View style={[styles.edge, styles.bottom]} /> : null}
+      />
+      {letterRows.length > 1 && (
+        <LetterIndex
+          letterRows={letterRows}
+          onSelectRow={scroll.scrollToRow}
+          onSelectTop={scroll.scrollToTop}
+        />
+      )}
+    </>
+  );
+}
+
+function PageHeading({ title }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.edge, styles.top]}>
+      <Text preset="annotation" color="textSecondary">
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  content: { paddingBottom: LETTER_INDEX_CLEARANCE },
+  edge: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+  top: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  bottom: {
+    height: radii.lg,
+    borderTopWidth: 0,
+    borderBottomLeftRadius: radii.lg,
+    borderBottomRightRadius: radii.lg,
+  },
+}));

@@ -1,0 +1,108 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../context/AppearanceContext';
+import { describeTermKind } from '../../domain/descriptions/glossary';
+import { sizes, spacing } from '../../styles/metrics';
+import { textPresets } from '../../styles/typography';
+import { MAX_FONT_SCALE, Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { FavouriteStar } from './FavouriteStar';
+
+const TERM_LINE_COUNT = 3;
+const TERM_LINE_HEIGHT = 21;
+const VERTICAL_PADDING = spacing.lg;
+
+/** Heights are calculated, not measured, so that a jump to an unmounted row lands exactly. */
+export function calculateRowHeights(fontScale) {
+  const scale = Math.min(fontScale, MAX_FONT_SCALE);
+  return {
+    letterHeight: Math.ceil(textPresets.title.lineHeight * scale) + spacing.md,
+    termHeight: Math.ceil(TERM_LINE_HEIGHT * scale) * TERM_LINE_COUNT + VERTICAL_PADDING,
+  };
+}
+
+function PageRow({ height, margin, style, children }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, { minHeight: height }, style]}>
+      <View style={styles.margin}>{margin}</View>
+      {children}
+    </View>
+  );
+}
+
+export const LetterRow = memo(function LetterRow({ letter, height }) {
+  const styles = useStyles();
+  return (
+    <PageRow
+      height={height}
+      style={styles.letterRow}
+      margin={
+        <Text preset="title" role="heading" style={styles.letter}>
+          {letter}
+        </Text>
+      }
+    />
+  );
+});
+
+export const TermRow = memo(function TermRow({
+  term,
+  height,
+  isFavourite,
+  onOpen,
+  onSetFavourite,
+}) {
+  const styles = useStyles();
+  const kind = describeTermKind(term);
+  return (
+    <PageRow
+      height={height}
+      margin={<FavouriteStar term={term} isFavourite={isFavourite} onChange={onSetFavourite} />}
+    >
+      <Touchable
+        aria-label={`${term.term}, ${kind}`}
+        onPress={() => onOpen(term.id)}
+        style={styles.term}
+      >
+        {/* One block of text: a headword that wraps takes its line from the definition. */}
+        <Text
+          preset="caption"
+          color="textSecondary"
+          numberOfLines={TERM_LINE_COUNT}
+          style={styles.line}
+        >
+          <Text preset="heading" style={styles.line}>
+            {term.term}
+          </Text>
+          <Text preset="captionStrong" color="primary" style={styles.line}>
+            {`   ${kind}\n`}
+          </Text>
+          {term.definition}
+        </Text>
+      </Touchable>
+    </PageRow>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  margin: {
+    width: sizes.touchTarget + spacing.xs,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    borderRightWidth: 1,
+    borderRightColor: colors.marginLine,
+  },
+  letterRow: { backgroundColor: colors.neutralSurface },
+  letter: { alignSelf: 'center' },
+  term: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
+  line: { lineHeight: TERM_LINE_HEIGHT },
+}));

@@ -1,0 +1,78 @@
+import { TERM_CATEGORIES, TERM_TOPICS } from '../../content/glossary';
+import { DEFAULT_GLOSSARY_FILTER, hasSearchQuery } from '../glossaryFilter';
+import { searchGlossary } from '../glossarySearch';
+import { formatCount } from '../text';
+
+const TERM_GROUPS = Object.fromEntries(
+  [...TERM_CATEGORIES, ...TERM_TOPICS].map((group) => [group.id, group]),
+);
+
+/** The topic comes first. A term with a topic is only filed under its category: randing is no wale. */
+export function listTermLabels({ topic, category }) {
+  const { name, pluralName } = TERM_GROUPS[category];
+  return topic ? [TERM_GROUPS[topic].name, `Filed under ${pluralName}`] : [name];
+}
+
+export function describeTermKind(term) {
+  const [label] = listTermLabels(term);
+  return term.steps ? `${label}, ${formatCount(term.steps.length, 'step')}` : label;
+}
+
+/** For example "favourite tools under Borders". */
+function describeFilterScope({ category, topic, isFavouritesOnly }) {
+  return [
+    isFavouritesOnly && 'favourite',
+    topic ? TERM_GROUPS[topic].pluralName.toLowerCase() : 'terms',
+    category && `under ${TERM_GROUPS[category].pluralName}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function describeEmptySearch(filter) {
+  const query = filter.query.trim();
+  const matchCount = searchGlossary(query).length;
+  if (matchCount === 0) {
+    return {
+      title: 'Nothing found',
+      message: `No term matches ‘${query}’. Try a shorter word or another spelling.`,
+      actionLabel: 'Show all terms',
+      nextFilter: DEFAULT_GLOSSARY_FILTER,
+    };
+  }
+  return {
+    title: `No match among ${describeFilterScope(filter)}`,
+    message: `The whole glossary has ${formatCount(matchCount, 'match', 'matches')} for ‘${query}’.`,
+    actionLabel: 'Search all terms',
+    nextFilter: { ...DEFAULT_GLOSSARY_FILTER, query },
+  };
+}
+
+/** Explains a filter that matches no term. nextFilter is a wider one that matches some. */
+export function describeEmptyGlossary(filter, favouriteCount) {
+  if (hasSearchQuery(filter)) return describeEmptySearch(filter);
+
+  if (!filter.isFavouritesOnly) {
+    const nextFilter = { ...filter, category: null };
+    return {
+      title: `No ${describeFilterScope(filter)}`,
+      message: 'They are filed under other parts of the basket.',
+      actionLabel: `Show all ${describeFilterScope(nextFilter)}`,
+      nextFilter,
+    };
+  }
+  if (favouriteCount === 0) {
+    return {
+      title: 'No favourites yet',
+      message: 'Tap the star beside a term to keep it here.',
+      actionLabel: 'Show all terms',
+      nextFilter: DEFAULT_GLOSSARY_FILTER,
+    };
+  }
+  return {
+    title: `No ${describeFilterScope(filter)}`,
+    message: `You have ${formatCount(favouriteCount, 'favourite')} elsewhere in the glossary.`,
+    actionLabel: 'Show all favourites',
+    nextFilter: { ...DEFAULT_GLOSSARY_FILTER, isFavouritesOnly: true },
+  };
+}

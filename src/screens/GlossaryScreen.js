@@ -1,0 +1,62 @@
+import { useCallback, useMemo, useReducer } from 'react';
+
+import { EmptyGlossary } from '../components/glossary/EmptyGlossary';
+import { GlossaryHeader } from '../components/glossary/GlossaryHeader';
+import { GlossaryList } from '../components/glossary/GlossaryList';
+import { Screen } from '../components/layout/Screen';
+import {
+  DEFAULT_GLOSSARY_FILTER,
+  filterGlossary,
+  hasActiveFilter,
+  hasSearchQuery,
+} from '../domain/glossaryFilter';
+import { formatCount } from '../domain/text';
+import { useFavourites } from '../hooks/queries/useFavourites';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useGlossaryScroll } from '../hooks/useGlossaryScroll';
+
+function mergeFilter(filter, changes) {
+  return { ...filter, ...changes };
+}
+
+export function GlossaryScreen({ navigation }) {
+  const [filter, changeFilter] = useReducer(mergeFilter, DEFAULT_GLOSSARY_FILTER);
+  const favourites = useFavourites();
+  const scroll = useGlossaryScroll();
+  const terms = useMemo(
+    () => filterGlossary(filter, favourites.termIds),
+    [filter, favourites.termIds],
+  );
+  const openTerm = useCallback(
+    (termId) => navigation.navigate('TermDetail', { termId }),
+    [navigation],
+  );
+  const title = formatCount(terms.length, 'term');
+  useAnnouncement(hasActiveFilter(filter) ? title : null);
+
+  return (
+    <Screen isScrollable={false}>
+      <GlossaryList
+        terms={terms}
+        title={title}
+        hasLetters={!hasSearchQuery(filter)}
+        favouriteTermIds={favourites.termIds}
+        scroll={scroll}
+        onOpenTerm={openTerm}
+        header={
+          <GlossaryHeader
+            filter={filter}
+            favourites={favourites}
+            onChangeFilter={changeFilter}
+            onOpenTerm={openTerm}
+            onFocusSearch={scroll.scrollToSearch}
+            onSummaryLayout={scroll.measureSummary}
+          />
+        }
+        emptyState={
+          <EmptyGlossary filter={filter} favourites={favourites} onChangeFilter={changeFilter} />
+        }
+      />
+    </Screen>
+  );
+}
