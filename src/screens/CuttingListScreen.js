@@ -1,34 +1,35 @@
 import { CuttingListView } from '../components/cutting/CuttingListView';
-import { ProjectLoader } from '../components/layout/ProjectLoader';
 import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
+import { ProjectLoader } from '../components/projects/ProjectLoader';
 import { Button } from '../components/ui/Button';
 import { useBenchDesign } from '../context/BenchDesignContext';
 import { useOpenProjectSheet } from '../context/ProjectSheetContext';
 import { buildCuttingList } from '../domain/cuttingList';
 
+const TITLE = 'Cutting list';
+
 export function CuttingListScreen({ route }) {
   const projectId = route.params?.projectId;
-  const header = <ScreenHeader title="Cutting list" />;
-  if (!projectId) return <BenchCuttingList header={header} />;
+  if (!projectId) return <BenchCuttingList />;
 
   return (
-    <Screen header={header}>
-      <ProjectLoader projectId={projectId}>
-        {({ cuttingList, materialId }) => (
+    <ProjectLoader projectId={projectId} title={TITLE}>
+      {({ cuttingList, materialId }) => (
+        <Screen header={<ScreenHeader title={TITLE} />}>
           <CuttingListView cuttingList={cuttingList} materialId={materialId} />
-        )}
-      </ProjectLoader>
-    </Screen>
+        </Screen>
+      )}
+    </ProjectLoader>
   );
 }
 
-function BenchCuttingList({ header }) {
+function BenchCuttingList() {
   const design = useBenchDesign();
   const openProjectSheet = useOpenProjectSheet();
   return (
     <Screen
-      header={header}
+      header={<ScreenHeader title={TITLE} />}
       footer={<Button label="Save as project" onPress={() => openProjectSheet({ design })} />}
     >
       <CuttingListView cuttingList={buildCuttingList(design)} materialId={design.materialId} />
