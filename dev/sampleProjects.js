@@ -6,18 +6,16 @@ import { normalizeDesign } from '../src/domain/design';
 import { buildNewProject } from '../src/domain/projectRecord';
 import SAMPLES from './sampleProjects.json';
 
-const SAMPLE_AGE_DAYS = 90;
-
 function buildSampleProject(sample, id, now) {
-  const { name, notes, status, design, updatedHoursAgo, startedDaysAgo, finishedDaysAgo } = sample;
+  const { name, notes, status, design, weavingProgress = null, actuals = null } = sample;
   const toPastDate = (dayCount) => (dayCount ? toCalendarDate(subDays(now, dayCount)) : null);
-  const fields = { name, notes, design: normalizeDesign(design) };
+  const fields = { name, notes, status, design: normalizeDesign(design) };
   return {
-    ...buildNewProject(id, fields, subDays(now, SAMPLE_AGE_DAYS)),
-    status,
-    startedAt: toPastDate(startedDaysAgo),
-    finishedAt: toPastDate(finishedDaysAgo),
-    updatedAt: subHours(now, updatedHoursAgo).toISOString(),
+    ...buildNewProject(id, fields, subHours(now, sample.updatedHoursAgo)),
+    startedAt: toPastDate(sample.startedDaysAgo),
+    finishedAt: toPastDate(sample.finishedDaysAgo),
+    weavingProgress,
+    actuals,
   };
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 const CLOSED_STATE = { isOpen: false, isClosing: false };
@@ -8,7 +8,9 @@ const CLOSED_STATE = { isOpen: false, isClosing: false };
  * afterClose, which is where navigation and picker launches belong.
  */
 export function useSheet() {
-  const [{ isOpen, isClosing, payload, afterClose }, setState] = useState(CLOSED_STATE);
+  const [{ isOpen, isClosing, payload }, setState] = useState(CLOSED_STATE);
+  // A ref, because the library calls the onDismiss that it held when its animation began.
+  const afterCloseRef = useRef(null);
 
   const open = useCallback((openPayload) => {
     Keyboard.dismiss();
@@ -17,19 +19,18 @@ export function useSheet() {
     );
   }, []);
 
-  const close = useCallback((callback) => {
+  const close = useCallback((afterClose) => {
     Keyboard.dismiss();
-    setState((state) =>
-      state.isOpen && !state.isClosing
-        ? { ...state, isClosing: true, afterClose: callback }
-        : state,
-    );
+    afterCloseRef.current ??= afterClose;
+    setState((state) => (state.isOpen ? { ...state, isClosing: true } : state));
   }, []);
 
   const finishClosing = useCallback(() => {
+    const afterClose = afterCloseRef.current;
+    afterCloseRef.current = null;
     setState(CLOSED_STATE);
     afterClose?.();
-  }, [afterClose]);
+  }, []);
 
   return { isOpen, isClosing, payload, open, close, finishClosing };
 }

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { wrapInErrorBoundary } from '../components/layout/ErrorBoundary';
+import { ProjectSheetProvider } from '../components/projects/sheet/ProjectSheetProvider';
 import { SheetProvider } from '../components/ui/SheetProvider';
 import { useAppearance } from '../context/AppearanceContext';
 import { CuttingListScreen } from '../screens/CuttingListScreen';
@@ -19,14 +20,19 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={navigationThemes[scheme]}>
       <SheetProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={wrapInErrorBoundary}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Preferences" component={PreferencesScreen} />
-          <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-          <Stack.Screen name="CuttingList" component={CuttingListScreen} />
-          <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
-          <Stack.Screen name="TermDetail" component={TermDetailScreen} />
-        </Stack.Navigator>
+        <ProjectSheetProvider>
+          <Stack.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={wrapInErrorBoundary}
+          >
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Preferences" component={PreferencesScreen} />
+            <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+            <Stack.Screen name="CuttingList" component={CuttingListScreen} />
+            <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
+            <Stack.Screen name="TermDetail" component={TermDetailScreen} />
+          </Stack.Navigator>
+        </ProjectSheetProvider>
       </SheetProvider>
     </NavigationContainer>
   );

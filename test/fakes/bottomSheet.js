@@ -1,6 +1,9 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { useImperativeHandle, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, ScrollView, TextInput, View } from 'react-native';
+
+const OPEN_INDEX = 0;
+const CLOSED_INDEX = -1;
 
 export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;
@@ -10,33 +13,45 @@ export function BottomSheetBackdrop({ onPress }) {
   return <Pressable testID="sheet-backdrop" onPress={() => onPress()} />;
 }
 
-/** Stateful, unlike the library's mock, which always renders children and never calls onDismiss. */
+/**
+ * Follows the library with enableDismissOnClose off: dismiss() closes an open sheet and unmounts a
+ * closed one. The library's own mock always renders children and never calls onDismiss.
+ */
 export function BottomSheetModal({
   ref,
   backdropComponent: Backdrop,
-  enableDismissOnClose,
   onChange,
   onDismiss,
   children,
 }) {
-  const [isPresented, setIsPresented] = useState(false);
+  const [isMounted, setIsMounted] = useState(false);
+  const snapIndex = useRef(CLOSED_INDEX);
+
+  function snapToIndex(index) {
+    snapIndex.current = index;
+    onChange(index);
+  }
+
+  function present() {
+    setIsMounted(true);
+    snapToIndex(OPEN_INDEX);
+  }
 
   function dismiss() {
-    setIsPresented(false);
+    if (snapIndex.current === OPEN_INDEX) {
+      snapToIndex(CLOSED_INDEX);
+      return;
+    }
+    setIsMounted(false);
     onDismiss();
   }
 
-  function swipeDown() {
-    onChange(-1);
-    if (enableDismissOnClose) dismiss();
-  }
+  useImperativeHandle(ref, () => ({ present, dismiss }));
 
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss }));
-
-  if (!isPresented) return null;
+  if (!isMounted) return null;
   return (
     <Portal>
-      <View testID="sheet" onSwipeDown={swipeDown}>
+      <View testID="sheet" onSwipeDown={() => snapToIndex(CLOSED_INDEX)}>
         <Backdrop />
         {children}
       </View>

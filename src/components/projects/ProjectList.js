@@ -2,7 +2,9 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { describeNextStep } from '../../domain/descriptions/nextStep';
 import { useSettings } from '../../hooks/queries/useSettings';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../styles/metrics';
 import { contentColumnStyle } from '../layout/Screen';
 import { NEW_PROJECT_BUTTON_CLEARANCE } from './NewProjectButton';
@@ -14,6 +16,7 @@ const WINDOW_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize
 export function ProjectList({ projects, header, placeholder, onEndReached }) {
   const navigation = useNavigation();
   const { units } = useSettings();
+  const now = useCurrentTime();
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -22,8 +25,19 @@ export function ProjectList({ projects, header, placeholder, onEndReached }) {
     [navigation],
   );
   const renderRow = useCallback(
-    ({ item }) => <ProjectRow project={item} units={units} onOpen={openProject} />,
-    [units, openProject],
+    ({ item }) => {
+      const { text, isOverdue } = describeNextStep(item, now);
+      return (
+        <ProjectRow
+          project={item}
+          nextStepText={text}
+          isOverdue={isOverdue}
+          units={units}
+          onOpen={openProject}
+        />
+      );
+    },
+    [now, units, openProject],
   );
 
   return (

@@ -5,21 +5,36 @@ import { getStatusName } from '../../domain/descriptions/project';
 import { formatLength } from '../../domain/length';
 import { spacing } from '../../styles/metrics';
 import { BasketThumbnail } from '../drawing/BasketThumbnail';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
+import { Icon } from '../ui/Icon';
 import { LIST_CARD_PICTURE_SIZE, ListCard } from '../ui/ListCard';
 import { Text } from '../ui/Text';
 import { ToneBadge } from '../ui/ToneBadge';
 import { STATUS_APPEARANCE } from './statusAppearance';
 
-export const ProjectRow = memo(function ProjectRow({ project, units, onOpen }) {
+export const ProjectRow = memo(function ProjectRow({
+  project,
+  nextStepText,
+  isOverdue,
+  units,
+  onOpen,
+}) {
   const { tone, edgeColor } = STATUS_APPEARANCE[project.status];
   const statusName = getStatusName(project.status);
   const diameter = formatLength(project.diameterMm, units);
+  const photoSuffix = project.coverPhoto?.isMissing ? ', photo missing' : '';
 
   return (
     <ListCard
       title={project.name}
-      label={`${project.name}, ${statusName}, ${diameter}`}
-      picture={<BasketThumbnail design={project} size={LIST_CARD_PICTURE_SIZE} />}
+      label={`${project.name}, ${statusName}, ${diameter}, ${nextStepText}${photoSuffix}`}
+      picture={
+        project.coverPhoto ? (
+          <PhotoThumbnail photo={project.coverPhoto} size={LIST_CARD_PICTURE_SIZE} />
+        ) : (
+          <BasketThumbnail design={project} size={LIST_CARD_PICTURE_SIZE} />
+        )
+      }
       edgeColor={edgeColor}
       onPress={() => onOpen(project.id)}
     >
@@ -29,10 +44,22 @@ export const ProjectRow = memo(function ProjectRow({ project, units, onOpen }) {
           {diameter}
         </Text>
       </View>
+      <View style={styles.nextStep}>
+        {isOverdue && <Icon name="warning" size={16} color="warning" />}
+        <Text
+          preset={isOverdue ? 'captionStrong' : 'caption'}
+          color={isOverdue ? 'warning' : 'textSecondary'}
+          style={styles.nextStepText}
+        >
+          {nextStepText}
+        </Text>
+      </View>
     </ListCard>
   );
 });
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  nextStep: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  nextStepText: { flex: 1 },
 });

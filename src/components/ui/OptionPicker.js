@@ -20,7 +20,7 @@ export function OptionPicker({ label, valueText, options, selectedId, onSelect }
   }
 
   return (
-    <View>
+    <View style={styles.picker}>
       <Touchable
         aria-label={`${label}: ${selectedText}`}
         aria-expanded={isExpanded}
@@ -37,17 +37,29 @@ export function OptionPicker({ label, valueText, options, selectedId, onSelect }
         <Icon name={isExpanded ? 'collapse' : 'expand'} />
       </Touchable>
       {isExpanded && (
-        <View role="radiogroup" aria-label={label} style={styles.options}>
-          {options.map((option) => (
-            <OptionRow
-              key={option.id}
-              option={option}
-              isSelected={option === selectedOption}
-              onSelect={selectOption}
-            />
-          ))}
-        </View>
+        <OptionList
+          label={label}
+          options={options}
+          selectedId={selectedId}
+          onSelect={selectOption}
+        />
       )}
+    </View>
+  );
+}
+
+export function OptionList({ label, options, selectedId, onSelect }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.options}>
+      {options.map((option) => (
+        <OptionRow
+          key={option.id}
+          option={option}
+          isSelected={option.id === selectedId}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
   );
 }
@@ -76,10 +88,10 @@ function OptionRow({ option, isSelected, onSelect }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  picker: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
   options: {
-    marginTop: spacing.sm,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.divider,

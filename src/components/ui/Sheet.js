@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { BackHandler, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,14 +29,26 @@ export function Sheet({ controller, height = '96%', onCloseRequest, children }) 
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const snapPoints = useMemo(() => [height], [height]);
-  const isGuarded = Boolean(onCloseRequest) && !isClosing;
+  // null during the opening animation, when dismiss() would leave the sheet mounted.
+  const [snapIndex, setSnapIndex] = useState(null);
   const requestClose = onCloseRequest ?? close;
   useRegisterOpenSheet();
 
   useEffect(() => {
-    if (isClosing) modalRef.current.dismiss();
-    else modalRef.current.present();
-  }, [isClosing]);
+    modalRef.current.present();
+  }, []);
+
+  // An effect rather than onChange, which the library captures when an animation begins.
+  useEffect(() => {
+    const isOffScreen = snapIndex === CLOSED_INDEX;
+    if (isOffScreen && !isClosing && onCloseRequest) {
+      modalRef.current.present();
+      onCloseRequest();
+    } else if (isOffScreen || (isClosing && snapIndex === OPEN_INDEX)) {
+      // With enableDismissOnClose off, this closes an open sheet and unmounts a closed one.
+      modalRef.current.dismiss();
+    }
+  }, [snapIndex, isClosing, onCloseRequest]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -60,12 +72,6 @@ export function Sheet({ controller, height = '96%', onCloseRequest, children }) 
     [requestClose],
   );
 
-  function reopenIfGuarded(index) {
-    if (index !== CLOSED_INDEX || !isGuarded) return;
-    modalRef.current.present();
-    onCloseRequest();
-  }
-
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -73,14 +79,16 @@ export function Sheet({ controller, height = '96%', onCloseRequest, children }) 
       snapPoints={snapPoints}
       topInset={insets.top}
       enableDynamicSizing={false}
-      enableDismissOnClose={!isGuarded}
+      enableDismissOnClose={false}
+      // A swipe that interrupts the opening animation would close the sheet without onChange.
+      enablePanDownToClose={snapIndex === OPEN_INDEX}
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - sizes.contentMaxWidth) / 2) }}
-      onChange={reopenIfGuarded}
+      onChange={setSnapIndex}
       onDismiss={finishClosing}
     >
       <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>

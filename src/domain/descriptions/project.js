@@ -1,5 +1,49 @@
+import { format } from 'date-fns/format';
+
+import { parseCalendarDate } from '../calendarDate';
+import { isKnownDesign } from '../design';
 import { PROJECT_STATUSES } from '../projectStatus';
+import { isSoakRequired } from '../soakSchedule';
+import { formatCount } from '../text';
+import { describeWeave } from './design';
+import { describeWarning } from './warnings';
+
+const NEXT_STATUSES = {
+  planned: { status: 'soaking', label: 'Start soaking' },
+  soaking: { status: 'inProgress', label: 'Mark in progress' },
+  inProgress: { status: 'finished', label: 'Mark finished' },
+  finished: null,
+  abandoned: { status: 'planned', label: 'Plan it again' },
+};
 
 export function getStatusName(status) {
   return PROJECT_STATUSES.find(({ id }) => id === status).name;
+}
+
+/** Returns { status, label }, or null once finished. A material woven fresh skips soaking. */
+export function suggestNextStatus(project) {
+  const isWovenFresh = isKnownDesign(project) && !isSoakRequired(project);
+  return NEXT_STATUSES[project.status === 'planned' && isWovenFresh ? 'soaking' : project.status];
+}
+
+/** For example "French randing in buff willow". */
+export function describeProject(project) {
+  return `${describeWeave(project)} in ${project.cuttingList.materialName}`;
+}
+
+export function formatCalendarDate(calendarDate) {
+  return format(parseCalendarDate(calendarDate), 'd MMMM yyyy');
+}
+
+/** Returns the { label, tone } of a short badge, such as "Buckle +1". */
+export function summarizeWarnings(warningCodes, design, units) {
+  if (warningCodes.length === 0) return { label: 'No warnings', tone: 'primary' };
+
+  const severeWarning = warningCodes
+    .map((code) => describeWarning(code, design, units))
+    .find(({ tone }) => tone === 'warning');
+  if (!severeWarning) return { label: formatCount(warningCodes.length, 'note'), tone: 'info' };
+
+  const suffix = warningCodes.length > 1 ? ` +${warningCodes.length - 1}` : '';
+  return { label: `${severeWarning.title}${suffix}`, tone: 'warning' };
 }

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { isKnownDesign } from '../../../domain/design';
+import { useSettings } from '../../../hooks/queries/useSettings';
+import { useElementSize } from '../../../hooks/useElementSize';
+import { BasketDrawing } from '../../drawing/BasketDrawing';
+import { SquaredGrid } from '../../drawing/SquaredGrid';
+import { CoverPhoto } from '../../photos/CoverPhoto';
+import { Card } from '../../ui/Card';
+
+const DRAWING_HEIGHT = 196;
+
+/** The cover photo, or the drawing for a project that has no photo. */
+export function ProjectCover({ project }) {
+  const { units } = useSettings();
+  const [size, updateSize] = useElementSize();
+  if (project.coverPhotoId) return <CoverPhoto project={project} />;
+  if (!isKnownDesign(project)) return null;
+
+  return (
+    <Card style={styles.card}>
+      <SquaredGrid />
+      <View onLayout={updateSize} style={styles.drawingArea}>
+        {size ? <BasketDrawing design={project} units={units} {...size} /> : null}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  drawingArea: { height: DRAWING_HEIGHT },
+});

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { describeWarning } from '../../../domain/descriptions/warnings';
+import { isKnownDesign } from '../../../domain/design';
+import { useSettings } from '../../../hooks/queries/useSettings';
+import { spacing } from '../../../styles/metrics';
+import { CuttingListButton } from '../../bench/CuttingListButton';
+import { ResultsStrip } from '../../bench/ResultsStrip';
+import { Banner } from '../../ui/Banner';
+import { Card } from '../../ui/Card';
+import { UnknownDesignBanner } from '../UnknownDesignBanner';
+
+export function SavedResultsCard({ project }) {
+  const navigation = useNavigation();
+  const { units } = useSettings();
+  return (
+    <Card title="Saved results">
+      <ResultsStrip results={project} style={styles.strip} />
+      {project.warnings.map((code) => {
+        const { title, tone, reason } = describeWarning(code, project, units);
+        return <Banner key={code} tone={tone} title={title} message={reason} />;
+      })}
+      {!isKnownDesign(project) && <UnknownDesignBanner />}
+      <CuttingListButton
+        cuttingList={project.cuttingList}
+        onPress={() => navigation.navigate('CuttingList', { projectId: project.id })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ strip: { marginHorizontal: -spacing.lg } });

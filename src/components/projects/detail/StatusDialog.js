@@ -1,0 +1,36 @@
+import { describeWriteError } from '../../../domain/descriptions/writeError';
+import { PROJECT_STATUSES } from '../../../domain/projectStatus';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { IconDisc } from '../../ui/IconDisc';
+import { OptionList } from '../../ui/OptionPicker';
+import { STATUS_APPEARANCE } from '../statusAppearance';
+
+const DISC_SIZE = 36;
+const STATUS_SUMMARIES = {
+  planned: 'Not begun yet',
+  soaking: 'The rods are in the water',
+  inProgress: 'Being woven',
+  finished: 'Bordered and trimmed',
+  abandoned: 'Set aside for now',
+};
+const STATUS_OPTIONS = PROJECT_STATUSES.map(({ id, name }) => {
+  const { icon, tone } = STATUS_APPEARANCE[id];
+  const picture = <IconDisc icon={icon} tone={tone} size={DISC_SIZE} />;
+  return { id, name, summary: STATUS_SUMMARIES[id], picture };
+});
+
+export function StatusDialog({ status, writeError, onSelect, onClose }) {
+  return (
+    <Dialog
+      title="Change status"
+      message={status === 'finished' ? 'Any other status clears the finish date.' : null}
+      onClose={onClose}
+    >
+      {writeError ? <Banner tone="danger" message={describeWriteError(writeError)} /> : null}
+      <OptionList label="Status" options={STATUS_OPTIONS} selectedId={status} onSelect={onSelect} />
+      <Button label="Cancel" variant="secondary" onPress={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,28 @@
+import { memo } from 'react';
+
+import { calculateBenchResults } from '../../../domain/benchResults';
+import { isKnownDesign, normalizeDesign } from '../../../domain/design';
+import { DesignFields } from '../../bench/DesignFields';
+import { WarningList } from '../../bench/WarningList';
+import { UnknownDesignBanner } from '../UnknownDesignBanner';
+
+export const DesignSection = memo(function DesignSection({ design, onChange }) {
+  if (!isKnownDesign(design)) {
+    return (
+      <UnknownDesignBanner
+        action={{ label: 'Change the design', onPress: () => onChange(normalizeDesign(design)) }}
+      />
+    );
+  }
+  // The warnings follow the inputs, so that a new one does not move the control being pressed.
+  return (
+    <>
+      <DesignFields design={design} onChange={onChange} />
+      <WarningList
+        design={design}
+        warnings={calculateBenchResults(design).warnings}
+        onChange={onChange}
+      />
+    </>
+  );
+});
