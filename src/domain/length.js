@@ -66,3 +66,10 @@ export function formatApproximateLength(lengthMm, units) {
       : roundToMultiple(lengthMm, APPROXIMATE_PRECISION_MM);
   return `${value} ${units}`;
 }
+
+/** Formats a length that the maker will check with a rule: to the nearest mm or quarter inch. */
+export function formatExpectedLength(lengthMm, units) {
+  return units === 'in'
+    ? formatApproximateLength(lengthMm, units)
+    : formatLength(Math.round(lengthMm), units);
+}

@@ -1,4 +1,5 @@
 import { toCalendarDate } from './calendarDate';
+import { applyStatusToSoak } from './soakRecord';
 
 export const PROJECT_STATUSES = [
   { id: 'planned', name: 'Planned' },
@@ -22,7 +23,7 @@ export function applyStatusChange(project, status, now) {
   }
   const today = toCalendarDate(now);
   return {
-    ...project,
+    ...applyStatusToSoak(project, status, now),
     status,
     startedAt: project.startedAt ?? (status === 'inProgress' ? today : null),
     finishedAt: status === 'finished' ? chooseFinishDate(project.startedAt, today) : null,

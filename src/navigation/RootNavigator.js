@@ -10,6 +10,8 @@ import { LibraryDetailScreen } from '../screens/LibraryDetailScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { TermDetailScreen } from '../screens/TermDetailScreen';
+import { SoakPlanScreen } from '../screens/SoakPlanScreen';
+import { WeavingScreen } from '../screens/WeavingScreen';
 import { navigationThemes } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 
@@ -31,6 +33,8 @@ export function RootNavigator() {
             <Stack.Screen name="CuttingList" component={CuttingListScreen} />
             <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
             <Stack.Screen name="TermDetail" component={TermDetailScreen} />
+            <Stack.Screen name="SoakPlan" component={SoakPlanScreen} />
+            <Stack.Screen name="Weaving" component={WeavingScreen} />
           </Stack.Navigator>
         </ProjectSheetProvider>
       </SheetProvider>

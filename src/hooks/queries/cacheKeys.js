@@ -7,6 +7,7 @@ export const cacheKeys = {
   projectList: (filter) => ['projects', 'list', filter],
   projectCounts: ['projects', 'counts'],
   project: (projectId) => ['projects', 'detail', projectId],
+  weavingProgress: (projectId) => ['projects', 'weavingProgress', projectId],
   photos: (projectId) => ['projects', 'photos', projectId],
   measuredProjects: (filter) => ['projects', 'measured', filter],
 };

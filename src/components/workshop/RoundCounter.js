@@ -1,0 +1,102 @@
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../context/AppearanceContext';
+import {
+  describeCounterState,
+  describeWovenHeight,
+  SHORT_STAGE_NAMES,
+  STAGE_NAMES,
+} from '../../domain/descriptions/weaving';
+import { useSettings } from '../../hooks/queries/useSettings';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { radii, spacing } from '../../styles/metrics';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { PanelText, useIsPanelCompact, WeavingPanel } from './WeavingPanel';
+
+const NEXT_BUTTON_SIZE = 60;
+
+export function RoundCounter({ design, stage, nextStageId, onChangeCount, onSelectStage }) {
+  const styles = useStyles();
+  const { units } = useSettings();
+  const isCompact = useIsPanelCompact();
+  const { roundCount, plannedRoundCount } = stage;
+  const countLabel = `Rounds woven: ${roundCount} of ${plannedRoundCount}`;
+  useAnnouncement(countLabel);
+
+  return (
+    <WeavingPanel
+      action={{ icon: 'add', label: 'Round done', onPress: () => onChangeCount(stage, 1) }}
+      secondaryAction={{
+        icon: 'subtract',
+        label: 'Take off a round',
+        onPress: () => onChangeCount(stage, -1),
+      }}
+    >
+      <View style={[styles.header, !isCompact && styles.centeredHeader]}>
+        <View accessible role="group" aria-label={countLabel} style={styles.count}>
+          <PanelText preset="overline">{describeCounterState(stage)}</PanelText>
+          <View style={styles.figures}>
+            <PanelText
+              preset="display"
+              color="onPanel"
+              allowFontScaling={false}
+              style={isCompact ? styles.compactFigure : styles.figure}
+            >
+              {roundCount}
+            </PanelText>
+            <PanelText style={styles.plannedFigure}>{`of ${plannedRoundCount}`}</PanelText>
+          </View>
+        </View>
+        <NextStageButton
+          stageId={nextStageId}
+          isHighlighted={roundCount >= plannedRoundCount}
+          onPress={() => onSelectStage(nextStageId)}
+        />
+      </View>
+      <PanelText preset="caption">{describeWovenHeight(design, stage, units)}</PanelText>
+    </WeavingPanel>
+  );
+}
+
+function NextStageButton({ stageId, isHighlighted, onPress }) {
+  const styles = useStyles();
+  const color = isHighlighted ? 'onPanelAccent' : 'onPanelSecondary';
+  return (
+    <Touchable
+      aria-label={`Next stage: ${STAGE_NAMES[stageId].toLowerCase()}`}
+      onPress={onPress}
+      style={[styles.nextButton, isHighlighted && styles.highlightedButton]}
+    >
+      <Icon name="forward" size={26} color={color} />
+      <PanelText preset="footnote" color={color}>
+        {SHORT_STAGE_NAMES[stageId]}
+      </PanelText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  centeredHeader: { paddingLeft: NEXT_BUTTON_SIZE },
+  count: { flex: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+  figure: { fontSize: 68, lineHeight: 74 },
+  compactFigure: { fontSize: 44, lineHeight: 50 },
+  plannedFigure: { fontSize: 20, lineHeight: 28 },
+  nextButton: {
+    minWidth: NEXT_BUTTON_SIZE,
+    minHeight: NEXT_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.lg,
+    backgroundColor: colors.panelTile,
+  },
+  highlightedButton: { backgroundColor: colors.onPanel },
+}));

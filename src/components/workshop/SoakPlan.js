@@ -1,0 +1,80 @@
+import { getMaterial } from '../../content/library';
+import { describeSoakRange } from '../../domain/descriptions/quantities';
+import { describeSoakSummary, describeUnusedBatch } from '../../domain/descriptions/soak';
+import { buildSoakState, listUnusedBatchRecords } from '../../domain/soakState';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { BasketThumbnail } from '../drawing/BasketThumbnail';
+import { TermLinks } from '../glossary/TermLinks';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { StatTile } from '../ui/StatTile';
+import { SummaryPanel } from '../ui/SummaryPanel';
+import { Text } from '../ui/Text';
+import { BatchCard } from './BatchCard';
+import { WeaveTimeCard } from './WeaveTimeCard';
+
+const DECORATION_SIZE = 170;
+const TERM_IDS = ['soaking', 'bend-test', 'mellowing', 'over-soaking'];
+
+function describeHours(hours) {
+  return describeSoakRange({ min: hours, max: hours });
+}
+
+export function SoakPlan({
+  project,
+  onPickWeaveTime,
+  onChangeWeaveTime,
+  onEditBatch,
+  onChangeBatch,
+}) {
+  const now = useCurrentTime();
+  const state = buildSoakState(project, now);
+  const material = getMaterial(project.materialId);
+  const { sizeTotals, totalRodCount } = project.cuttingList;
+  // WeaveTimeCard reports a conflict beside its remedy, so the panel does not repeat it.
+  const summaryState = state.conflict ? { ...state, weaveAt: null, conflict: null } : state;
+  const { text, advice } = describeSoakSummary(summaryState, now);
+
+  return (
+    <>
+      <SummaryPanel
+        overline={material.name}
+        title={text}
+        subtitle={advice}
+        decoration={<BasketThumbnail design={project} size={DECORATION_SIZE} />}
+      >
+        <StatTile label="Rods" value={totalRodCount} />
+        <StatTile label="Mellow" {...describeHours(material.mellowHours)} />
+        <StatTile label="Then keep" {...describeHours(material.shelfLifeHours)} />
+      </SummaryPanel>
+      {listUnusedBatchRecords(project, state.batches)
+        .map(describeUnusedBatch)
+        .map((message) => (
+          <Banner key={message} message={message} />
+        ))}
+      <WeaveTimeCard
+        state={state}
+        now={now}
+        onPick={(mode) => onPickWeaveTime({ ...state, mode })}
+        onChange={onChangeWeaveTime}
+      />
+      {state.batches.map((batch) => (
+        <BatchCard
+          key={batch.sizeId}
+          batch={batch}
+          rodCount={sizeTotals.find(({ sizeId }) => sizeId === batch.sizeId).rodCount}
+          now={now}
+          onChange={onChangeBatch}
+          onEdit={onEditBatch}
+        />
+      ))}
+      <Card title="Trust the bend test">
+        <Text color="textSecondary">
+          These times are a guide: cold water and old stock take longer. Withy sends no reminders,
+          so set an alarm for a short soak.
+        </Text>
+        <TermLinks termIds={TERM_IDS} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeStage } from '../../domain/descriptions/weaving';
+import { useSettings } from '../../hooks/queries/useSettings';
+import { spacing } from '../../styles/metrics';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Text } from '../ui/Text';
+
+const STROKE_STAGE_IDS = ['upsett', 'siding', 'topWale'];
+
+export const StageCard = memo(function StageCard({ project, stageId }) {
+  const navigation = useNavigation();
+  const { units } = useSettings();
+  const { title, instruction, termId, rods } = describeStage(project, stageId, units);
+  const action = {
+    label: STROKE_STAGE_IDS.includes(stageId) ? 'Show the stroke' : 'Show how',
+    onPress: () => navigation.push('TermDetail', { termId }),
+  };
+
+  return (
+    <Card title={title} action={action} style={styles.card}>
+      <Text>{instruction}</Text>
+      {rods.length > 0 && (
+        <>
+          <Divider />
+          <View>
+            {rods.map(({ quantity, detail }) => (
+              <Text key={detail} preset="caption" color="textSecondary">
+                <Text preset="captionStrong">{quantity}</Text>
+                {` · ${detail}`}
+              </Text>
+            ))}
+          </View>
+        </>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ card: { gap: spacing.sm, paddingVertical: spacing.md } });

@@ -1,0 +1,67 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SHORT_STAGE_NAMES, STAGE_NAMES } from '../../domain/descriptions/weaving';
+import { listStageFractions } from '../../domain/weavingProgress';
+import { useElementSize } from '../../hooks/useElementSize';
+import { spacing } from '../../styles/metrics';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { ProgressTrack } from './ProgressTrack';
+
+/** Scrolls sideways when the touch targets do not fit, and keeps the current stage in view. */
+export function StageTabs({ stages, currentIndex, onSelect }) {
+  const scrollRef = useRef(null);
+  const [contentSize, updateContentSize] = useElementSize();
+  const overflowWidth = Math.max(0, (contentSize?.width ?? 0) - useWindowDimensions().width);
+  const scrollOffset = (overflowWidth * currentIndex) / (stages.length - 1);
+  const fractions = listStageFractions(stages, currentIndex);
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({ x: scrollOffset, animated: false });
+  }, [scrollOffset]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" aria-label="Stages" onLayout={updateContentSize} style={styles.tabs}>
+        {stages.map(({ id }, index) => {
+          const isCurrent = index === currentIndex;
+          return (
+            <Touchable
+              key={id}
+              role="tab"
+              aria-label={STAGE_NAMES[id]}
+              aria-selected={isCurrent}
+              onPress={() => onSelect(id)}
+              style={styles.tab}
+            >
+              <ProgressTrack fraction={fractions[index]} isCurrent={isCurrent} />
+              <Text
+                preset={isCurrent ? 'captionStrong' : 'caption'}
+                color={isCurrent ? 'textPrimary' : 'textSecondary'}
+                maxFontSizeMultiplier={1.4}
+                isCentered
+              >
+                {SHORT_STAGE_NAMES[id]}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  content: { flexGrow: 1 },
+  tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.lg - spacing.xxs },
+  tab: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingHorizontal: spacing.xxs },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../styles/metrics';
+import { IconDisc } from '../ui/IconDisc';
+import { Text } from '../ui/Text';
+
+/** The opening of a workshop card: what to do next, and a line of advice. */
+export function StepSummary({ icon, tone, text, advice, isOverdue = false }) {
+  return (
+    <View style={styles.row}>
+      <IconDisc
+        icon={isOverdue ? 'warning' : icon}
+        tone={isOverdue ? 'warning' : tone}
+        size={sizes.touchTarget}
+      />
+      <View style={styles.texts}>
+        <Text preset="heading" role="heading" color={isOverdue ? 'warning' : 'textPrimary'}>
+          {text}
+        </Text>
+        <Text color="textSecondary">{advice}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,54 @@
+import { minutesInHour } from 'date-fns/constants';
+
+import { calculateBenchResults } from './benchResults';
+import { isKnownDesign } from './design';
+import { parseNumber } from './numbers';
+import { getWeavingProgress } from './weavingProgress';
+
+const CLOCK_PATTERN = /^(\d+):([0-5]\d)$/;
+const DURATION_PATTERN = /^(?:([^a-z]+)(?:h|hrs?|hours?))? *(?:(\d+) *(?:m|mins?|minutes?)?)?$/;
+
+// Above anything that a design can produce; these only reject typing errors.
+const MAX_VALUES = { sidingHeightMm: 10000, sidingRodCount: 20000, workHours: 1000 };
+
+/** Reads "6.5", "6½ hours", "6h30", "6:30" and "90 min". Returns null for any other text. */
+export function parseHours(text) {
+  const normalizedText = text.trim().toLowerCase();
+  const plainHours = parseNumber(normalizedText);
+  if (plainHours !== null || normalizedText === '') return plainHours;
+
+  const match = CLOCK_PATTERN.exec(normalizedText) ?? DURATION_PATTERN.exec(normalizedText);
+  if (!match) return null;
+  const [, hoursText = '0', minutesText = '0'] = match;
+  const hours = parseNumber(hoursText);
+  return hours === null ? null : hours + Number(minutesText) / minutesInHour;
+}
+
+/** Returns a message for the maker, or null. Every field is optional, so null is valid. */
+export function validateActual(field, value) {
+  if (value === null) return null;
+  if (!(value > 0)) return 'Enter more than zero, or leave it empty.';
+  if (value > MAX_VALUES[field]) return 'That is too much for one basket. Check the figure.';
+  return field === 'sidingRodCount' && !Number.isInteger(value) ? 'Count whole rods.' : null;
+}
+
+/**
+ * The figures that project.actuals is compared with. Rounds counted past the plan are included,
+ * or they would read as loose packing. A lower count is not: the maker may have stopped counting.
+ */
+export function calculatePlannedFigures(project) {
+  const rounds = getWeavingProgress(project).roundCounts.siding;
+  const hasExtraRounds = rounds > project.rounds && isKnownDesign(project);
+  const results = hasExtraRounds ? calculateBenchResults({ ...project, rounds }) : project;
+  return {
+    roundCount: hasExtraRounds ? rounds : project.rounds,
+    sidingHeightMm: results.heightMm,
+    sidingRodCount: results.weaverRods,
+  };
+}
+
+/** Actual over planned for 'sidingHeightMm' or 'sidingRodCount', or null if it is not recorded. */
+export function calculateActualRatio(project, field) {
+  const actualValue = project.actuals?.[field];
+  return actualValue ? actualValue / calculatePlannedFigures(project)[field] : null;
+}

@@ -1,0 +1,44 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+
+const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+const DAYS_PER_WEEK = 7;
+
+export function formatClockTime(date) {
+  return format(date, 'HH:mm');
+}
+
+function formatWithOptionalYear(date, pattern, now) {
+  return format(date, date.getFullYear() === now.getFullYear() ? pattern : `${pattern} yyyy`);
+}
+
+/** For example "Sat 16 Jan". */
+export function formatShortDay(date, now) {
+  return formatWithOptionalYear(date, 'EEE d MMM', now);
+}
+
+/** "today", "Friday" for a day in the coming week, or "3 January". */
+export function formatRelativeDay(date, now) {
+  const dayOffset = differenceInCalendarDays(date, now);
+  if (RELATIVE_DAY_NAMES[dayOffset]) return RELATIVE_DAY_NAMES[dayOffset];
+  return dayOffset > 0 && dayOffset < DAYS_PER_WEEK
+    ? format(date, 'EEEE')
+    : formatWithOptionalYear(date, 'd MMMM', now);
+}
+
+function hasRelativeDayName(date, now) {
+  return differenceInCalendarDays(date, now) in RELATIVE_DAY_NAMES;
+}
+
+/** "09:00 tomorrow" or "09:00 on Friday". */
+export function formatRelativeTime(date, now) {
+  const separator = hasRelativeDayName(date, now) ? ' ' : ' on ';
+  return `${formatClockTime(date)}${separator}${formatRelativeDay(date, now)}`;
+}
+
+/** "09:00 tomorrow", or only "Friday" once the time of day no longer matters. */
+export function formatApproximateTime(date, now) {
+  return hasRelativeDayName(date, now)
+    ? formatRelativeTime(date, now)
+    : formatRelativeDay(date, now);
+}

@@ -1,0 +1,71 @@
+import { isKnownDesign } from './design';
+import { isSoakRequired, listSoakDurations } from './soakSchedule';
+import { buildSoakState, findBatchRecord, isBatchOverdue } from './soakState';
+
+const EMPTY_SOAK = { weaveAt: null, batches: [] };
+
+function buildBatchRecord({ materialId }, { sizeId, soakedAt, removedAt }) {
+  return {
+    materialId,
+    sizeId,
+    soakedAt: soakedAt.toISOString(),
+    removedAt: removedAt?.toISOString() ?? null,
+  };
+}
+
+/** Returns the new value of project.soak, as does setBatchTimes. */
+export function setWeaveTime(project, weaveAt) {
+  return { ...EMPTY_SOAK, ...project.soak, weaveAt: weaveAt?.toISOString() ?? null };
+}
+
+/** The recorded times of a batch from buildSoakState, in the form that setBatchTimes takes. */
+export function getBatchTimes({ sizeId, record, soakAt, mellowAt }) {
+  return { sizeId, soakedAt: record && soakAt, removedAt: record?.removedAt ? mellowAt : null };
+}
+
+/** times is { sizeId, soakedAt, removedAt }. A null soakedAt deletes the record. */
+export function setBatchTimes(project, times) {
+  const soak = project.soak ?? EMPTY_SOAK;
+  const previousRecord = findBatchRecord(project, times.sizeId);
+  const otherRecords = soak.batches.filter((record) => record !== previousRecord);
+  return {
+    ...soak,
+    batches: times.soakedAt ? [...otherRecords, buildBatchRecord(project, times)] : otherRecords,
+  };
+}
+
+/** Returns a message for the maker, or null. */
+export function validateBatchTimes({ soakedAt, removedAt }, now) {
+  if ([soakedAt, removedAt].some((instant) => instant && instant > now)) {
+    return 'That time has not come yet. Choose an earlier one.';
+  }
+  return removedAt && removedAt < soakedAt ? 'The rods cannot come out before they went in.' : null;
+}
+
+function startSoak(project, now) {
+  const { weaveAt, batches } = buildSoakState(project, now);
+  // Reverting an accidental status change must not restart a soak that is under way.
+  if (batches.some((batch) => batch.record && !isBatchOverdue(batch))) return project.soak;
+
+  // A plan staggers the sizes, so only the longest soak starts. Without one, every size does.
+  const hasPlan = weaveAt !== null && weaveAt > now;
+  const durations = listSoakDurations(project);
+  const longestHours = durations[0].soakHourRange.max;
+  return {
+    weaveAt: hasPlan ? project.soak.weaveAt : null,
+    batches: durations
+      .filter(({ soakHourRange }) => !hasPlan || soakHourRange.max === longestHours)
+      .map(({ sizeId }) => buildBatchRecord(project, { sizeId, soakedAt: now })),
+  };
+}
+
+/** 'soaking' records when the rods went in; 'planned' means that none has. Returns a project. */
+export function applyStatusToSoak(project, status, now) {
+  if (status === 'soaking' && isKnownDesign(project) && isSoakRequired(project)) {
+    return { ...project, soak: startSoak(project, now) };
+  }
+  if (status === 'planned' && project.soak) {
+    return { ...project, soak: { ...project.soak, batches: [] } };
+  }
+  return project;
+}
