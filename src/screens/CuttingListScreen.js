@@ -15,9 +15,9 @@ export function CuttingListScreen({ route }) {
 
   return (
     <ProjectLoader projectId={projectId} title={TITLE}>
-      {({ cuttingList, materialId }) => (
+      {(project) => (
         <Screen header={<ScreenHeader title={TITLE} />}>
-          <CuttingListView cuttingList={cuttingList} materialId={materialId} />
+          <CuttingListView cuttingList={project.cuttingList} design={project} />
         </Screen>
       )}
     </ProjectLoader>
@@ -32,7 +32,7 @@ function BenchCuttingList() {
       header={<ScreenHeader title={TITLE} />}
       footer={<Button label="Save as project" onPress={() => openProjectSheet({ design })} />}
     >
-      <CuttingListView cuttingList={buildCuttingList(design)} materialId={design.materialId} />
+      <CuttingListView cuttingList={buildCuttingList(design)} design={design} />
     </Screen>
   );
 }

@@ -4,19 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { NUMBER_FORMATS } from '../../config/numberFormats';
 import { scaleCuttingList } from '../../domain/cuttingList';
 import { describeFinishedHeight, describeSizeTotal } from '../../domain/descriptions/cuttingTotals';
+import { isKnownDesign } from '../../domain/design';
 import { useSettings } from '../../hooks/queries/useSettings';
-import { spacing } from '../../styles/metrics';
+import { radii, spacing } from '../../styles/metrics';
 import { Card } from '../ui/Card';
 import { NumberStepper } from '../ui/NumberStepper';
 import { Text } from '../ui/Text';
 import { ValueList } from '../ui/ValueList';
+import { CalibrationNote } from '../workshop/CalibrationNote';
 import { CuttingRow } from './CuttingRow';
 import { CuttingSummary } from './CuttingSummary';
 
 const BASKET_COUNT_RANGE = { min: 1, max: 99, step: 1 };
 
 /** cuttingList is for one basket; the view scales it by its own basket count. */
-export function CuttingListView({ cuttingList, materialId }) {
+export function CuttingListView({ cuttingList, design }) {
+  const { materialId } = design;
   const { units } = useSettings();
   const [basketCount, setBasketCount] = useState(1);
   const batchList = scaleCuttingList(cuttingList, basketCount);
@@ -31,6 +34,9 @@ export function CuttingListView({ cuttingList, materialId }) {
         basketCount={basketCount}
         units={units}
       />
+      {isKnownDesign(design) && (
+        <CalibrationNote design={design} preferredMeasure="rods" style={styles.calibration} />
+      )}
       <Card style={styles.rowsCard}>
         <View>
           {rows.map((row) => (
@@ -66,5 +72,6 @@ export function CuttingListView({ cuttingList, materialId }) {
 }
 
 const styles = StyleSheet.create({
+  calibration: { paddingVertical: spacing.sm, borderRadius: radii.md },
   rowsCard: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });
