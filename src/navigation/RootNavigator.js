@@ -2,11 +2,13 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { wrapInErrorBoundary } from '../components/layout/ErrorBoundary';
+import { PhotoRecovery } from '../components/photos/PhotoRecovery';
 import { ProjectSheetProvider } from '../components/projects/sheet/ProjectSheetProvider';
 import { SheetProvider } from '../components/ui/SheetProvider';
 import { useAppearance } from '../context/AppearanceContext';
 import { CuttingListScreen } from '../screens/CuttingListScreen';
 import { LibraryDetailScreen } from '../screens/LibraryDetailScreen';
+import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { TermDetailScreen } from '../screens/TermDetailScreen';
@@ -30,6 +32,12 @@ export function RootNavigator() {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Preferences" component={PreferencesScreen} />
             <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+            {/* The iOS back swipe would compete with swiping between photos. */}
+            <Stack.Screen
+              name="PhotoViewer"
+              component={PhotoViewerScreen}
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen name="CuttingList" component={CuttingListScreen} />
             <Stack.Screen name="LibraryDetail" component={LibraryDetailScreen} />
             <Stack.Screen name="TermDetail" component={TermDetailScreen} />
@@ -38,6 +46,7 @@ export function RootNavigator() {
           </Stack.Navigator>
         </ProjectSheetProvider>
       </SheetProvider>
+      <PhotoRecovery />
     </NavigationContainer>
   );
 }

@@ -6,7 +6,7 @@ import { useShowToast } from '../../context/ToastContext';
 import { describeImportFailure, describePhotoError } from '../../domain/descriptions/photos';
 import { addPhotos, recoverPendingPhoto } from '../../services/photoService';
 import { cacheKeys } from './cacheKeys';
-import { usePhotoMutation } from './usePhotos';
+import { usePhotoBatchMutation } from './usePhotos';
 
 const IMPORT_MUTATION_KEY = ['photoImport'];
 
@@ -50,7 +50,7 @@ export function usePhotoImport(projectId) {
     else if (nextFailure) showFailureToast(nextFailure);
   }
 
-  const { mutate, data, isPending } = usePhotoMutation(
+  const { mutate, data, isPending } = usePhotoBatchMutation(
     (adapters, source) => addPhotos(adapters, { projectId, source, onProgress: reportProgress }),
     {
       mutationKey: IMPORT_MUTATION_KEY,
@@ -76,7 +76,7 @@ export function usePhotoImport(projectId) {
 export function usePhotoRecovery(onRecover) {
   const showFailureToast = useShowFailureToast();
 
-  const { mutate: recoverPhotos } = usePhotoMutation(recoverPendingPhoto, {
+  const { mutate: recoverPhotos } = usePhotoBatchMutation(recoverPendingPhoto, {
     mutationKey: IMPORT_MUTATION_KEY,
     onSuccess: (result) => {
       if (!result) return;

@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAdapters } from '../../context/AdaptersContext';
-import { useShowWriteError } from '../../context/ToastContext';
 import { deletePhoto, listPhotos, setCoverPhoto, updateCaption } from '../../services/photoService';
 import { cacheKeys } from './cacheKeys';
+import { useProjectMutation } from './useProjectMutation';
 
 export function usePhotos(projectId) {
   const adapters = useAdapters();
@@ -17,7 +17,7 @@ export function usePhotos(projectId) {
  * Calls write(adapters, variables), and stays pending until the project queries have refetched.
  * They also refetch after a failure, because part of a batch may have been written.
  */
-export function usePhotoMutation(write, options) {
+export function usePhotoBatchMutation(write, options) {
   const adapters = useAdapters();
   const cache = useQueryClient();
   return useMutation({
@@ -28,17 +28,17 @@ export function usePhotoMutation(write, options) {
 }
 
 export function useSetCoverPhoto() {
-  return usePhotoMutation(setCoverPhoto, { onError: useShowWriteError() });
+  return useProjectMutation(setCoverPhoto);
 }
 
 export function useDeletePhotos() {
-  return usePhotoMutation(async (adapters, photos) => {
+  return usePhotoBatchMutation(async (adapters, photos) => {
     for (const { id } of photos) await deletePhoto(adapters, id);
   });
 }
 
 export function useUpdateCaptions() {
-  return usePhotoMutation(async (adapters, photos) => {
+  return usePhotoBatchMutation(async (adapters, photos) => {
     for (const { id, caption } of photos) await updateCaption(adapters, id, caption);
   });
 }

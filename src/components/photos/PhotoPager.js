@@ -1,0 +1,91 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fitContainer, Gallery, ResumableZoom } from 'react-native-zoom-toolkit';
+
+import { buildPhotoLabel, describePhotoPosition } from '../../domain/descriptions/photos';
+import { useElementSize } from '../../hooks/useElementSize';
+import { spacing } from '../../styles/metrics';
+import { ToneBadge } from '../ui/ToneBadge';
+import { PhotoImage } from './PhotoImage';
+
+// Each mounted photo holds about 12 MB of decoded pixels.
+const MOUNTED_PHOTO_COUNT = 3;
+const MAX_SCALE = 4;
+const BUTTON_ZOOM_SCALE = 2.5;
+
+/** The swipeable, zoomable photos. pager and galleryRef come from usePhotoPager. */
+export function PhotoPager({ photos, pager, galleryRef }) {
+  // Measured, so that the photo is refitted after a rotation and when the keyboard opens.
+  const [containerSize, measureContainer] = useElementSize();
+  const { index, mode, setIndex, replaceMode } = pager;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={buildPhotoLabel(describePhotoPosition(index, photos.length), photos[index])}
+      onLayout={measureContainer}
+      style={styles.container}
+    >
+      {containerSize && mode === 'buttonZoom' && (
+        <ZoomedPhoto photo={photos[index]} containerSize={containerSize} />
+      )}
+      {containerSize && mode !== 'buttonZoom' && (
+        <Gallery
+          // Gallery does not adjust its own index when data changes length.
+          key={photos.length}
+          ref={galleryRef}
+          data={photos}
+          keyExtractor={({ id }) => id}
+          renderItem={(photo) => <FittedPhoto photo={photo} containerSize={containerSize} />}
+          initialIndex={index}
+          windowSize={MOUNTED_PHOTO_COUNT}
+          maxScale={MAX_SCALE}
+          gap={spacing.lg}
+          tapOnEdgeToItem={false}
+          onIndexChange={setIndex}
+          onTap={() => replaceMode('captionEditing', 'fitted')}
+          onZoomBegin={() => replaceMode('fitted', 'gestureZoom')}
+          onZoomEnd={() => replaceMode('gestureZoom', 'fitted')}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The tap alternative to pinching and dragging. Gallery has no API that sets its scale. */
+function ZoomedPhoto({ photo, containerSize }) {
+  const zoomRef = useRef(null);
+
+  function centerOnPoint({ x, y }) {
+    zoomRef.current.zoom(zoomRef.current.getState().scale, { x, y });
+  }
+
+  return (
+    <>
+      <ResumableZoom
+        // A rotation would otherwise leave the translation outside the new bounds.
+        key={containerSize.width}
+        ref={zoomRef}
+        minScale={BUTTON_ZOOM_SCALE}
+        maxScale={MAX_SCALE}
+        onTap={centerOnPoint}
+      >
+        <FittedPhoto photo={photo} containerSize={containerSize} />
+      </ResumableZoom>
+      <View style={styles.hint}>
+        <ToneBadge label="Tap or drag to look around" />
+      </View>
+    </>
+  );
+}
+
+function FittedPhoto({ photo, containerSize }) {
+  const size = fitContainer(photo.widthPx / photo.heightPx, containerSize);
+  return <PhotoImage photo={photo} isFullResolution hasPlaceholderText style={size} />;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  hint: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center', pointerEvents: 'none' },
+});
