@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 
 import { createStorageOnDatabase } from '../../src/adapters/sqliteStorage/storage';
+import { createFakeAdapters } from '../fakes/createFakeAdapters';
 
 /** A database file on sql.js. `openDatabase` resolves the async methods of expo-sqlite. */
 export async function createSqlJsDatabase(initialBytes) {
@@ -49,4 +50,9 @@ export async function createSqlJsDatabase(initialBytes) {
 export async function createSqlJsStorage() {
   const { openDatabase } = await createSqlJsDatabase();
   return createStorageOnDatabase(openDatabase);
+}
+
+/** Returns `adapters` with a new connection as their storage, as after a restart. */
+export function createSqlAdapters(openDatabase, adapters = createFakeAdapters()) {
+  return { ...adapters, storage: createStorageOnDatabase(openDatabase) };
 }

@@ -7,16 +7,20 @@ import * as photoService from '../../../src/services/photoService';
 import * as projectService from '../../../src/services/projectService';
 import { deleteAllData, updateSettings } from '../../../src/services/settingsService';
 import { loadStartupState } from '../../../src/services/startupService';
+import { changeWeavingProgress } from '../../../src/services/workshopService';
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
 import { createInjectedError } from '../../fakes/errors';
 import { mapValues } from '../../helpers/mapValues';
-import { createSqlJsDatabase } from '../../helpers/sqlJsDatabase';
+import { createSqlAdapters, createSqlJsDatabase } from '../../helpers/sqlJsDatabase';
 import { listAllRecords, seedProject } from '../../helpers/storedRecords';
 
 const PROJECT_ID = 'project-1';
 const DESIGN = { ...DEFAULT_DESIGN, stakes: 30 };
 const FIELDS = { name: 'Creel', notes: 'For trout', status: 'inProgress', design: DESIGN };
 const FAULT_MODES = ['single', 'persistent'];
+const GALLERY_SELECTION_COUNT = 3;
+
+let populatedDiskImage;
 
 function addGalleryPhotos(adapters) {
   return photoService.addPhotos(adapters, { projectId: PROJECT_ID, source: 'gallery' });
@@ -29,13 +33,11 @@ const OPERATIONS = {
   changeDates: (adapters) =>
     projectService.changeProjectDates(adapters, PROJECT_ID, { startedAt: '2026-03-02' }),
   countRound: (adapters) =>
-    projectService.updateProject(adapters, PROJECT_ID, (project) => ({
-      ...project,
-      weavingProgress: { stageId: 'siding', roundCounts: { siding: 1 } },
-    })),
+    changeWeavingProgress(adapters, PROJECT_ID, { stageId: 'siding', roundDelta: 1 }),
   duplicateProject: (adapters) => projectService.duplicateProject(adapters, PROJECT_ID),
   deleteProject: (adapters) => projectService.deleteProject(adapters, PROJECT_ID),
-  addPhoto: addGalleryPhotos,
+  addPhoto: (adapters) =>
+    photoService.addPhotos(adapters, { projectId: PROJECT_ID, source: 'camera' }),
   updateCaption: (adapters) => photoService.updateCaption(adapters, 'photo-1', 'The slath'),
   setCoverPhoto: (adapters) => photoService.setCoverPhoto(adapters, 'photo-2'),
   deletePhoto: (adapters) => photoService.deletePhoto(adapters, 'photo-1'),
@@ -71,12 +73,19 @@ async function seedRecords(adapters) {
   await saveProjectDraft(adapters, { name: 'Cre' });
 }
 
-/** Seeds a database, runs `operation` through `injector`, restarts and reads all stored state. */
-async function runAndRestart({ operation, seed = seedRecords }, injector) {
+async function createDiskImage(seedDisk) {
   const database = await createSqlJsDatabase();
+  const adapters = createSqlAdapters(database.openDatabase);
+  await seedDisk(adapters);
+  return { databaseBytes: database.readBytes(), fileUris: adapters.fileStore.fileUris };
+}
+
+/** Runs `operation` on a copy of `diskImage` through `injector`, restarts and reads all state. */
+async function runAndRestart({ operation, diskImage = populatedDiskImage }, injector) {
+  const database = await createSqlJsDatabase(Buffer.from(diskImage.databaseBytes));
   const fakes = createFakeAdapters();
-  const connect = () => ({ ...fakes, storage: createStorageOnDatabase(database.openDatabase) });
-  await seed(connect());
+  diskImage.fileUris.forEach((fileUri) => fakes.fileStore.fileUris.add(fileUri));
+  fakes.photoSource.setSelectionCount(GALLERY_SELECTION_COUNT);
 
   const { openDatabase } = injector.wrapMethods(database);
   const [outcome] = await Promise.allSettled([
@@ -88,7 +97,7 @@ async function runAndRestart({ operation, seed = seedRecords }, injector) {
     }),
   ]);
 
-  const restarted = connect();
+  const restarted = createSqlAdapters(database.openDatabase, fakes);
   await loadStartupState(restarted);
   await photoService.recoverPendingPhoto(restarted);
   const records = await listAllRecords(restarted.storage);
@@ -111,6 +120,10 @@ async function runWithEachFault(mode, scenario) {
     runs.push(run);
   }
 }
+
+beforeAll(async () => {
+  populatedDiskImage = await createDiskImage(seedRecords);
+});
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2026-06-01T12:00:00Z') });
@@ -144,12 +157,9 @@ describe.each(FAULT_MODES)('a %s fault at each call, then a restart', (mode) => 
   });
 
   it('a batch stores each photo with its file, or neither, and counts them', async () => {
-    async function seed(adapters) {
-      await seedProject(adapters);
-      adapters.photoSource.setSelectionCount(3);
-    }
+    const diskImage = await createDiskImage(seedProject);
 
-    const runs = await runWithEachFault(mode, { operation: addGalleryPhotos, seed });
+    const runs = await runWithEachFault(mode, { operation: addGalleryPhotos, diskImage });
 
     for (const { outcome, state } of runs) {
       expect(state.photos).toHaveLength(outcome.value?.savedCount ?? 0);
@@ -159,7 +169,10 @@ describe.each(FAULT_MODES)('a %s fault at each call, then a restart', (mode) => 
   });
 
   it('an interrupted migration completes at the next start-up', async () => {
-    const scenario = { operation: loadStartupState, seed: async () => undefined };
+    const scenario = {
+      operation: loadStartupState,
+      diskImage: { databaseBytes: [], fileUris: [] },
+    };
 
     for (const { state } of await runWithEachFault(mode, scenario)) {
       expect(Object.values(state).flat()).toEqual([]);
@@ -167,13 +180,16 @@ describe.each(FAULT_MODES)('a %s fault at each call, then a restart', (mode) => 
   });
 
   it('an interrupted start-up cleanup completes at the next start-up', async () => {
-    async function seed(adapters) {
+    const diskImage = await createDiskImage(async (adapters) => {
       await seedProject(adapters, { photoCount: 1 });
       await adapters.storage.pendingFileDeletions.put({ fileUri: 'photos/orphan.jpg' });
       adapters.fileStore.fileUris.add('photos/orphan.jpg');
-    }
+    });
 
-    for (const { state } of await runWithEachFault(mode, { operation: loadStartupState, seed })) {
+    for (const { state } of await runWithEachFault(mode, {
+      operation: loadStartupState,
+      diskImage,
+    })) {
       expect(state).toMatchObject({ fileUris: ['photos/photo-1.jpg'], pendingFileDeletions: [] });
     }
   });

@@ -3,16 +3,11 @@ import { DEFAULT_DESIGN } from '../../../src/domain/design';
 import { createProject } from '../../../src/services/projectService';
 import { deleteAllData } from '../../../src/services/settingsService';
 import { loadStartupState } from '../../../src/services/startupService';
-import { createFakeAdapters } from '../../fakes/createFakeAdapters';
 import { buildProject } from '../../helpers/buildProject';
-import { createSqlJsDatabase } from '../../helpers/sqlJsDatabase';
+import { createSqlAdapters, createSqlJsDatabase } from '../../helpers/sqlJsDatabase';
 import { listAllRecords, seedProject } from '../../helpers/storedRecords';
 
 const LONG_FIELDS = { name: 'Creel', notes: 'n'.repeat(4000), design: DEFAULT_DESIGN };
-
-function createSqlAdapters(openDatabase) {
-  return createFakeAdapters({ storage: createStorageOnDatabase(openDatabase) });
-}
 
 async function createFullDatabase() {
   const database = await createSqlJsDatabase();
@@ -61,7 +56,7 @@ it('rejects a newer database without changing it or deleting a file', async () =
   queryRows('PRAGMA user_version = 999');
   const originalBytes = readBytes();
 
-  const startup = loadStartupState({ ...adapters, storage: createStorageOnDatabase(openDatabase) });
+  const startup = loadStartupState(createSqlAdapters(openDatabase, adapters));
 
   await expect(startup).rejects.toMatchObject({ code: 'newerDatabase' });
   expect(Buffer.compare(readBytes(), originalBytes)).toBe(0);
