@@ -4,7 +4,7 @@ import { Appearance, StyleSheet, useColorScheme } from 'react-native';
 
 import { palettes } from '../styles/colors';
 
-const ColorSchemeContext = createContext('light');
+export const ColorSchemeContext = createContext('light');
 
 export function AppearanceProvider({ preference, children }) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';

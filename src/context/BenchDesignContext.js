@@ -1,8 +1,8 @@
 import { createContext, use, useEffect, useMemo, useReducer } from 'react';
-import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { applyDesignChange, DEFAULT_DESIGN, normalizeDesign } from '../domain/design';
+import { useFlushOnBackground } from '../hooks/useFlushOnBackground';
 import { saveBenchDesign } from '../services/benchService';
 import { useAdapters } from './AdaptersContext';
 import { useShowWriteError } from './ToastContext';
@@ -41,12 +41,7 @@ export function BenchDesignProvider({ initialDesign, children }) {
     if (shouldSave) saveDesign(design);
   }, [design, shouldSave, saveDesign]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') saveDesign.flush();
-    });
-    return () => subscription.remove();
-  }, [saveDesign]);
+  useFlushOnBackground(saveDesign);
 
   const actions = useMemo(
     () => ({

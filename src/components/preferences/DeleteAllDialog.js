@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useDeleteAllData } from '../../hooks/queries/useDeleteAllData';
+import { Banner } from '../ui/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { TextField } from '../ui/TextField';
 
@@ -25,7 +26,6 @@ export function DeleteAllDialog({ onDeleted, onCancel }) {
       message="Every project, photo and favourite goes, with the Bench and your settings. This cannot be undone."
       confirmLabel="Delete all"
       isBusy={deletion.isPending}
-      writeError={deletion.error}
       onConfirm={deleteIfConfirmed}
       onCancel={onCancel}
     >
@@ -38,6 +38,12 @@ export function DeleteAllDialog({ onDeleted, onCancel }) {
         autoCorrect={false}
         returnKeyType="done"
       />
+      {deletion.isError && (
+        <Banner
+          tone="danger"
+          message="Not everything could be deleted. Check that the phone has some free space, and try again."
+        />
+      )}
     </ConfirmDialog>
   );
 }

@@ -4,19 +4,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { ToastContext } from '../../context/ToastContext';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { tones } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
 
-const TOAST_DURATION_MS = 8000;
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 10_000;
+// Clears the tab bar, and a footer or floating button above it.
+const BOTTOM_OFFSET = 148;
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const durationMs = toast.action || toast.tone ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timeoutId = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
@@ -28,12 +33,14 @@ export function ToastProvider({ children }) {
   );
 }
 
-/** Sits at the top of the window, where the keyboard cannot cover it. */
 function Toast({ message, tone = 'primary', action, onDismiss }) {
   const styles = useStyles();
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const { foreground, background } = tones[tone];
+  const position = useIsKeyboardVisible()
+    ? { top: insets.top + spacing.xs }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   function runAction() {
     onDismiss();
@@ -41,7 +48,7 @@ function Toast({ message, tone = 'primary', action, onDismiss }) {
   }
 
   return (
-    <View style={[styles.overlay, { top: insets.top + spacing.xs }]}>
+    <View style={[styles.overlay, position]}>
       <View
         style={[
           styles.toast,
