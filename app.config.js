@@ -4,6 +4,7 @@ const APPLICATION_ID = 'app.withy.notebook';
 const BUILD_NUMBER = 1;
 const LIGHT_BACKGROUND = '#f1e7d0';
 const DARK_BACKGROUND = '#1c1610';
+const ICON_BACKGROUND = '#364c1f';
 
 // The Android template and some libraries declare these. Only a development build needs them,
 // to reach Metro.
@@ -37,7 +38,7 @@ module.exports = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
-      backgroundColor: LIGHT_BACKGROUND,
+      backgroundColor: ICON_BACKGROUND,
     },
   },
   plugins: [
