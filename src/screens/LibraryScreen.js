@@ -14,8 +14,7 @@ const KIND_FILTERS = [
   { id: 'structure', name: 'Structures' },
   { id: 'material', name: 'Materials' },
 ];
-const TIP_COUNT = LIBRARY_ENTRIES.flatMap(({ tips }) => tips).length;
-const DECORATION_SIZE = 170;
+const DECORATION_SIZE = 140;
 
 export function LibraryScreen() {
   const [selectedKind, setSelectedKind] = useState(null);
@@ -34,7 +33,6 @@ export function LibraryScreen() {
       >
         <StatTile label="Structures" value={STRUCTURES.length} />
         <StatTile label="Materials" value={MATERIALS.length} />
-        <StatTile label="Tips" value={TIP_COUNT} />
       </SummaryPanel>
       <ChipGroup
         label="Kind of entry"

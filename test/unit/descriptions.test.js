@@ -124,9 +124,9 @@ describe('design descriptions', () => {
 });
 
 it.each([
-  ['round', 'Thickest butts, 3 through 3, cut to 325 mm'],
-  ['oval', 'Thickest butts, 2 cut to 375 mm, through 4 cut to 275 mm'],
-  ['square', 'Thickest butts, 7 side by side, cut to 325 mm'],
+  ['round', 'Thickest butts, cut to 325 mm and threaded 3 through 3'],
+  ['oval', 'Thickest butts, 2 cut to 375 mm and threaded through 4 of 275 mm'],
+  ['square', 'Thickest butts, cut to 325 mm and laid 7 side by side'],
 ])('describes the base sticks of form %s', (form, expected) => {
   const [baseStickRow] = buildCuttingList(buildDesign({ form })).rows;
 

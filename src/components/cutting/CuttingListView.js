@@ -34,9 +34,16 @@ export function CuttingListView({ cuttingList, design }) {
         basketCount={basketCount}
         units={units}
       />
-      {isKnownDesign(design) && (
-        <CalibrationNote design={design} preferredMeasure="rods" style={styles.calibration} />
-      )}
+      <Card style={styles.batchCard}>
+        <NumberStepper
+          label="Baskets"
+          hint="For a batch or class"
+          value={basketCount}
+          range={BASKET_COUNT_RANGE}
+          format={NUMBER_FORMATS.count}
+          onChange={setBasketCount}
+        />
+      </Card>
       <Card style={styles.rowsCard}>
         <View>
           {rows.map((row) => (
@@ -52,15 +59,10 @@ export function CuttingListView({ cuttingList, design }) {
           {describeFinishedHeight(batchList, units)}
         </Text>
       </Card>
+      {isKnownDesign(design) && (
+        <CalibrationNote design={design} preferredMeasure="rods" style={styles.calibration} />
+      )}
       <Card title={weightKgRange ? 'To order' : 'To gather'}>
-        <NumberStepper
-          label="Baskets"
-          hint="For a batch or class"
-          value={basketCount}
-          range={BASKET_COUNT_RANGE}
-          format={NUMBER_FORMATS.count}
-          onChange={setBasketCount}
-        />
         <ValueList items={sizeTotals.map((total) => describeSizeTotal(total, materialId, units))} />
         <Text color="textSecondary">
           These are estimates. Rods of one length vary in thickness, so allow extra to pick matched
@@ -73,5 +75,6 @@ export function CuttingListView({ cuttingList, design }) {
 
 const styles = StyleSheet.create({
   calibration: { paddingVertical: spacing.sm, borderRadius: radii.md },
+  batchCard: { paddingVertical: spacing.sm },
   rowsCard: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

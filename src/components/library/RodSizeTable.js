@@ -11,13 +11,13 @@ import { ValueList } from '../ui/ValueList';
 
 function listColumns({ soakHourRangeBySizeId }, units) {
   const columns = [
-    { title: 'Butt', formatCell: (size) => formatLength(size.buttDiameterMm, units) },
-    { title: 'Usable', formatCell: (size) => formatLength(size.usableLengthMm, units) },
+    { title: 'Butt', flex: 4, formatCell: (size) => formatLength(size.buttDiameterMm, units) },
+    { title: 'Usable', flex: 5, formatCell: (size) => formatLength(size.usableLengthMm, units) },
   ];
   if (!soakHourRangeBySizeId) return columns;
 
   const formatSoak = ({ id }) => formatQuantity(describeSoakRange(soakHourRangeBySizeId[id]));
-  return [...columns, { title: 'Soak', formatCell: formatSoak }];
+  return [...columns, { title: 'Soak', flex: 6, formatCell: formatSoak }];
 }
 
 export function RodSizeTable({ material, units }) {
@@ -40,8 +40,8 @@ export function RodSizeTable({ material, units }) {
         <Text preset="caption" color="textSecondary" style={styles.lengthCell}>
           Rod
         </Text>
-        {columns.map(({ title }) => (
-          <Text key={title} preset="caption" color="textSecondary" style={styles.cell}>
+        {columns.map(({ title, flex }) => (
+          <Text key={title} preset="caption" color="textSecondary" style={[styles.cell, { flex }]}>
             {title}
           </Text>
         ))}
@@ -57,8 +57,8 @@ export function RodSizeTable({ material, units }) {
           <Text preset="bodyStrong" style={styles.lengthCell}>
             {size.label}
           </Text>
-          {columns.map(({ title, formatCell }) => (
-            <Text key={title} style={styles.cell}>
+          {columns.map(({ title, flex, formatCell }) => (
+            <Text key={title} style={[styles.cell, { flex }]}>
               {formatCell(size)}
             </Text>
           ))}
@@ -72,5 +72,5 @@ const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', paddingBottom: spacing.sm },
   bodyRow: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
   lengthCell: { flex: 2 },
-  cell: { flex: 5, textAlign: 'right' },
+  cell: { textAlign: 'right' },
 }));

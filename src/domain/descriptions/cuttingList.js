@@ -19,11 +19,11 @@ function describeBaseSticks(layout, units) {
   const longLength = formatApproximateLength(layout.lengthwaysLengthMm, units);
   const shortLength = formatApproximateLength(layout.crosswaysLengthMm, units);
 
-  if (crosswaysCount === 0) return `${lengthwaysCount} side by side, cut to ${longLength}`;
+  if (crosswaysCount === 0) return `cut to ${longLength} and laid ${lengthwaysCount} side by side`;
   if (longLength === shortLength) {
-    return `${lengthwaysCount} through ${crosswaysCount}, cut to ${longLength}`;
+    return `cut to ${longLength} and threaded ${lengthwaysCount} through ${crosswaysCount}`;
   }
-  return `${lengthwaysCount} cut to ${longLength}, through ${crosswaysCount} cut to ${shortLength}`;
+  return `${lengthwaysCount} cut to ${longLength} and threaded through ${crosswaysCount} of ${shortLength}`;
 }
 
 function describeRounds({ roundCount, weaveName, setCount }) {
