@@ -4,6 +4,7 @@ import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { AddPhotoButton } from '../components/photos/AddPhotoButton';
 import { ProjectLoader } from '../components/projects/ProjectLoader';
+import { Button } from '../components/ui/Button';
 import { KeepAwakeWhileFocused } from '../components/workshop/KeepAwakeWhileFocused';
 import { ProgressDrawing } from '../components/workshop/ProgressDrawing';
 import { StageCard } from '../components/workshop/StageCard';
@@ -17,7 +18,7 @@ export function WeavingScreen({ route }) {
   return (
     <ProjectLoader projectId={route.params.projectId} title="Weaving mode">
       {(project) => (
-        <Screen header={<ScreenHeader title={project.name} />} isScrollable={false}>
+        <Screen isScrollable={false}>
           <KeepAwakeWhileFocused />
           <WeavingStages project={project} />
         </Screen>
@@ -43,6 +44,18 @@ function WeavingStages({ project }) {
 
   return (
     <WeavingLayout
+      header={
+        <ScreenHeader title={project.name}>
+          {stageId !== 'finish' && (
+            <Button
+              label="Finish"
+              aria-label="Finish stage"
+              variant="plain"
+              onPress={() => showStage('finish')}
+            />
+          )}
+        </ScreenHeader>
+      }
       tabs={<StageTabs stages={stages} currentIndex={currentIndex} onSelect={showStage} />}
       controls={
         <StageControls

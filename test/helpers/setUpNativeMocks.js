@@ -4,3 +4,4 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-keep-awake', () => require('../fakes/expo/keepAwake'));

@@ -96,7 +96,8 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.lg,
-    backgroundColor: colors.panelTile,
+    borderWidth: 1,
+    borderColor: colors.panelBorder,
   },
   highlightedButton: { backgroundColor: colors.onPanel },
 }));

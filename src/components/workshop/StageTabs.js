@@ -9,7 +9,10 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ProgressTrack } from './ProgressTrack';
 
-/** Scrolls sideways when the touch targets do not fit, and keeps the current stage in view. */
+/**
+ * One tab for each stage but the last, whose button is in the header so that the touch targets
+ * fit most phones. Where they do not, the tabs scroll and keep the current stage in view.
+ */
 export function StageTabs({ stages, currentIndex, onSelect }) {
   const scrollRef = useRef(null);
   const [contentSize, updateContentSize] = useElementSize();
@@ -31,7 +34,7 @@ export function StageTabs({ stages, currentIndex, onSelect }) {
       contentContainerStyle={styles.content}
     >
       <View role="tablist" aria-label="Stages" onLayout={updateContentSize} style={styles.tabs}>
-        {stages.map(({ id }, index) => {
+        {stages.slice(0, -1).map(({ id }, index) => {
           const isCurrent = index === currentIndex;
           return (
             <Touchable

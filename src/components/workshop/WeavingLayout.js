@@ -3,11 +3,12 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { sizes, spacing } from '../../styles/metrics';
 
 /** Only children scroll. The controls sit under them, or beside them in landscape. */
-export function WeavingLayout({ tabs, controls, children }) {
+export function WeavingLayout({ header, tabs, controls, children }) {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   return (
     <View style={[styles.fill, !isLandscape && styles.column]}>
+      {header}
       {tabs}
       <View style={[styles.body, isLandscape && styles.row]}>
         <ScrollView

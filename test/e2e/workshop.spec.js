@@ -1,0 +1,87 @@
+import { expect, getButton, getField, openTab, test } from './fixtures';
+
+test.use({ timezoneId: 'Europe/London' });
+
+async function createProject(page) {
+  await page.goto('/');
+  await getButton(page, 'Save as project').click();
+  await getField(page, 'Name').fill('Egg basket');
+  await getButton(page, 'Save').click();
+}
+
+async function planAndSoak(page) {
+  await getButton(page, 'Soak plan').click();
+  await getButton(page, 'Choose a day').click();
+  await getField(page, 'Which day will you weave?').fill('2027-01-10');
+  await getButton(page, 'Set').click();
+  await expect(page.getByLabel('Into the water: Sat 9 Jan, 19:00')).toBeVisible();
+
+  await getButton(page, 'In the water now: 5 ft rods').click();
+  await expect(
+    page.getByRole('heading', { name: /^Test the rods from 20:3\d today$/ }),
+  ).toBeVisible();
+
+  await page.clock.fastForward('02:00:00');
+  await getButton(page, 'Out to mellow now: 5 ft rods').click();
+  await expect(page.getByRole('heading', { name: /^Mellowing until/ })).toBeVisible();
+
+  await page.clock.fastForward('12:30:00');
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: /^Use the rods by/ })).toBeVisible();
+}
+
+async function countRounds(page, roundCount) {
+  for (let index = 0; index < roundCount; index += 1) await getButton(page, 'Round done').click();
+  await expect(page.getByLabel(`Rounds woven: ${roundCount} of ${roundCount}`)).toBeVisible();
+}
+
+async function weaveEveryStage(page) {
+  for (const name of ['Weaving mode', 'Start weaving', 'Base done', 'Stakes done']) {
+    await getButton(page, name).click();
+  }
+  await countRounds(page, 4);
+  await getButton(page, 'Next stage: siding').click();
+  await countRounds(page, 40);
+  await getButton(page, 'Next stage: top wale').click();
+  await countRounds(page, 2);
+  for (const name of [
+    'Next stage: border',
+    'Border done',
+    'Finish the basket',
+    'Back to the project',
+  ]) {
+    await getButton(page, name).click();
+  }
+}
+
+test('takes a project from plan to finish and shows its measurement on the Bench', async ({
+  page,
+}) => {
+  await page.clock.install({ time: new Date('2027-01-09T19:00:00Z') });
+  await createProject(page);
+  await planAndSoak(page);
+  await weaveEveryStage(page);
+
+  await getButton(page, 'Record measurements').click();
+  await getField(page, 'Siding height (mm)').fill('243');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Bench');
+
+  await expect(
+    page.getByText('Your last one came out 8% shorter: expect about 243 mm'),
+  ).toBeVisible();
+});
+
+test('keeps the counter in the viewport at 320 × 568', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await createProject(page);
+
+  await getButton(page, 'Weaving mode').click();
+  await getButton(page, 'Start weaving').click();
+  await getButton(page, 'Base done').click();
+  await openTab(page, 'Siding');
+
+  await expect(getButton(page, 'Round done')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByLabel('Rounds woven: 0 of 40')).toBeInViewport({ ratio: 1 });
+});

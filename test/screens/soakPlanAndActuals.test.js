@@ -1,0 +1,169 @@
+import { screen } from '@testing-library/react-native';
+
+import { createDiskFullError } from '../fakes/errors';
+import { buildProject } from '../helpers/buildProject';
+import {
+  changeAppState,
+  changeText,
+  openProject,
+  pickDateTime,
+  pressButton,
+  submitText,
+} from '../helpers/interactions';
+import { advanceTime, renderApp, restartApp } from '../helpers/renderApp';
+
+const FINISHED = { status: 'finished', finishedAt: '2027-01-03' };
+const ACTUALS = { sidingHeightMm: 243, sidingRodCount: 64, workHours: null };
+
+async function renderProject(overrides, options) {
+  const result = await renderApp({ projects: [buildProject(overrides)], ...options });
+  await openProject('Log basket');
+  return result;
+}
+
+async function editSoakedAt(instant) {
+  await pressButton('Change when the 5 ft rods went into the water');
+  await pickDateTime('date', instant);
+  await pickDateTime('time', instant);
+}
+
+describe('planning a soak', () => {
+  it('shows a timeline for each size, counted back from the chosen day', async () => {
+    await renderProject({ materialId: 'black-maul', weaverSizeId: '4ft' });
+    await pressButton('Soak plan');
+
+    await pressButton('Choose a day');
+    await pickDateTime('date', new Date(2027, 0, 23));
+
+    expect(screen.getByLabelText('Into the water: Sat 16 Jan, 09:00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Into the water: Mon 18 Jan, 09:00')).toBeOnTheScreen();
+    expect(screen.getAllByLabelText('Use by: Wed 27 Jan, 09:00')).toHaveLength(2);
+  });
+
+  it('offers the earliest time when the chosen day is too soon', async () => {
+    await renderProject({ materialId: 'black-maul' });
+    await pressButton('Soak plan');
+    await pressButton('Choose a day');
+
+    await pickDateTime('date', new Date(2027, 0, 12));
+    expect(screen.getByText('Too late for 09:00 on Tuesday')).toBeOnTheScreen();
+
+    await pressButton('Use the earliest');
+    expect(screen.getByRole('button', { name: 'Weaving day: Sat 16 Jan' })).toBeOnTheScreen();
+    expect(screen.queryByText(/^Too late/)).not.toBeOnTheScreen();
+  });
+
+  it('offers weaving mode but no soak plan for hazel', async () => {
+    await renderProject({ materialId: 'hazel' });
+
+    expect(screen.getByText('Hazel is woven fresh')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Weaving mode' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Soak plan' })).not.toBeOnTheScreen();
+  });
+});
+
+describe('following a soak', () => {
+  it('updates the next step as time passes and on a return to the foreground', async () => {
+    await renderProject();
+    await pressButton('Start soaking');
+    expect(screen.getByText('Test the rods from 11:30 today')).toBeOnTheScreen();
+
+    jest.setSystemTime(new Date(2027, 0, 9, 11, 30));
+    await advanceTime(60_000);
+    expect(screen.getByText('Test the rods now')).toBeOnTheScreen();
+
+    jest.setSystemTime(new Date(2027, 0, 9, 18, 0));
+    await changeAppState('active');
+    expect(screen.getByText('The rods have soaked too long')).toBeOnTheScreen();
+  });
+
+  it('reports expired rods after a restart one week later', async () => {
+    const { adapters } = await renderProject();
+    await pressButton('Soak plan');
+    await pressButton('In the water now: 5 ft rods');
+    await pressButton('Out to mellow now: 5 ft rods');
+
+    await restartApp(adapters, { now: new Date(2027, 0, 16, 10, 0) });
+    await openProject('Log basket');
+
+    expect(screen.getByText('The rods have waited too long')).toBeOnTheScreen();
+  });
+
+  it('accepts an earlier soakedAt and rejects one in the future', async () => {
+    await renderProject();
+    await pressButton('Start soaking');
+    await pressButton('Soak plan');
+
+    await editSoakedAt(new Date(2027, 0, 9, 9, 15));
+    await editSoakedAt(new Date(2027, 0, 10, 9, 15));
+
+    expect(screen.getByText('Test the rods from 10:45 today')).toBeOnTheScreen();
+    expect(screen.getByText(/^That time has not come yet/)).toBeOnTheScreen();
+  });
+});
+
+describe('planned against actual', () => {
+  it('shows typed measurements beside the plan', async () => {
+    await renderProject(FINISHED);
+    await pressButton('Record measurements');
+
+    await changeText('Siding height (mm)', '24,3 cm');
+    await changeText('Hours of work', '6h30');
+    await pressButton('Save');
+
+    expect(
+      screen.getByLabelText('Siding height, 243 mm, Planned 264 mm, 8% shorter'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Siding rods, Not recorded, Planned 58')).toBeOnTheScreen();
+    expect(screen.getByText('6 h 30 min')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text after invalid input and after a failed write', async () => {
+    const { adapters } = await renderProject(FINISHED);
+    await pressButton('Record measurements');
+
+    await changeText('Siding rods used', 'lots');
+    await pressButton('Save');
+    expect(screen.getByText(/^That is not a number/)).toBeOnTheScreen();
+
+    adapters.storage.failWrites(createDiskFullError());
+    await changeText('Siding rods used', '64');
+    await pressButton('Save');
+    expect(screen.getByText(/^Not enough space/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Siding rods used')).toHaveDisplayValue('64');
+  });
+
+  it('does not round an unedited height that is shown in inches', async () => {
+    const { adapters } = await renderProject(
+      { ...FINISHED, actuals: ACTUALS },
+      { settings: { units: 'in' } },
+    );
+    await pressButton('Edit measurements');
+
+    await changeText('Siding rods used', '');
+    await pressButton('Save');
+
+    const { actuals } = await adapters.storage.projects.get('project-1');
+    expect(actuals).toEqual({ sidingHeightMm: 243, sidingRodCount: null, workHours: null });
+  });
+
+  it('updates the Bench line on a design change without another query', async () => {
+    const { adapters } = await renderApp({
+      projects: [buildProject({ ...FINISHED, actuals: ACTUALS })],
+    });
+    const listMeasured = jest.spyOn(adapters.storage.projects, 'listMeasured');
+
+    await submitText('Rounds', '20');
+
+    expect(screen.getByText(/came out 8% shorter: expect about 122 mm$/)).toBeOnTheScreen();
+    expect(listMeasured).not.toHaveBeenCalled();
+  });
+
+  it('shows the rod ratio on the cutting list', async () => {
+    await renderApp({ projects: [buildProject({ ...FINISHED, actuals: ACTUALS })] });
+
+    await pressButton(/^Cutting list/);
+
+    expect(screen.getByText(/^Your last one took 10% more siding rods/)).toBeOnTheScreen();
+  });
+});
