@@ -1,11 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { useAdapters } from '../context/AdaptersContext';
 import { useShowToast, useShowWriteError } from '../context/ToastContext';
 import { hasUnsavedChanges } from '../domain/projectDraft';
 import { deleteProjectDraft, getProjectDraft, saveProjectDraft } from '../services/draftService';
-import { useDebouncedWrite } from './useDebouncedWrite';
+import { useFlushOnBackground } from './useFlushOnBackground';
 
+const WRITE_DELAY_MS = 400;
 // Continuous typing would otherwise postpone the write indefinitely.
 const DEBOUNCE_OPTIONS = { maxWait: 2000 };
 
@@ -17,14 +19,16 @@ export function useProjectDraft(initialDraft) {
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const isDiscarded = useRef(false);
 
-  const writeDraft = useDebouncedWrite(
+  const writeDraft = useDebouncedCallback(
     (draft) =>
       saveProjectDraft(adapters, draft).then(
         () => setHasWriteFailed(false),
         () => setHasWriteFailed(true),
       ),
+    WRITE_DELAY_MS,
     DEBOUNCE_OPTIONS,
   );
+  useFlushOnBackground(writeDraft);
 
   const deleteDraft = useCallback(() => {
     writeDraft.cancel();

@@ -31,7 +31,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.controlBorder,
