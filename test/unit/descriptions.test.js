@@ -1,3 +1,4 @@
+import { GLOSSARY_TERMS } from '../../src/content/glossary';
 import { buildCuttingList } from '../../src/domain/cuttingList';
 import { describeCuttingRow } from '../../src/domain/descriptions/cuttingList';
 import {
@@ -55,10 +56,10 @@ it.each([
   [{ stakeSizeId: '6ft', stakes: 23 }, '23 of 6 ft', 'Use 23 stakes of 6 ft'],
   [
     { stakeSizeId: '4ft', weaverSizeId: '4ft' },
-    'Use 4 ft',
+    'Use 4 ft (lower)',
     'Use 4 ft stakes and weavers (height becomes 108 mm)',
   ],
-  [{ weaverSizeId: '3ft' }, 'Use 3 ft', 'Use 3 ft weavers (height becomes 84 mm)'],
+  [{ weaverSizeId: '3ft' }, 'Use 3 ft (lower)', 'Use 3 ft weavers (height becomes 84 mm)'],
   [{ flareMm: -20 }, '230 mm rim', 'Narrow the rim to 230 mm'],
   [{ diameterMm: 255 }, '255 mm base', 'Widen the base to 255 mm'],
   [{ rounds: 12 }, '12 rounds', 'Weave 12 rounds (height becomes 43.2 mm)'],
@@ -148,6 +149,13 @@ it.each([
   [{ min: 288, max: 336 }, '12–14 days'],
 ])('formats soakHourRange %j as %j', (range, expected) => {
   expect(formatQuantity(describeSoakRange(range))).toBe(expected);
+});
+
+it.each(['bow', 'side-pair'])('links every cutting row to a term with handleId %s', (handleId) => {
+  const { rows } = buildCuttingList(buildDesign({ handleId }));
+  const termIds = rows.map((row) => describeCuttingRow(row, 'mm').termId);
+
+  expect(GLOSSARY_TERMS.map(({ id }) => id)).toEqual(expect.arrayContaining(termIds));
 });
 
 it('contains no millimetre length or missing value in any text when units is in', () => {

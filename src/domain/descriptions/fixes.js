@@ -52,5 +52,10 @@ export function describeFix(design, fix, units) {
   const { shortLabel, label } = describeChange(design, fix, units);
   const heightMm = calculateSidingHeight({ ...design, ...fix });
   if (heightMm === calculateSidingHeight(design)) return { shortLabel, label };
-  return { shortLabel, label: `${label} (height becomes ${formatLength(heightMm, units)})` };
+
+  // Only thinner weavers and fewer rounds change the height, and both reduce it.
+  return {
+    shortLabel: fix.weaverSizeId ? `${shortLabel} (lower)` : shortLabel,
+    label: `${label} (height becomes ${formatLength(heightMm, units)})`,
+  };
 }

@@ -11,8 +11,7 @@ const WARNING_TEXTS = {
     reason: 'Stakes too close together',
     explanation:
       'The weavers have no room to bend between stakes this close. They kink, or push the stakes out of line until the wall buckles.',
-    advice:
-      'Try fewer stakes, thinner rods or a wider base, and keep the rim near the size of the base.',
+    advice: 'Try fewer stakes or a wider base.',
   },
   gap: {
     title: 'Gap',
@@ -20,8 +19,7 @@ const WARNING_TEXTS = {
     reason: 'Stakes too far apart',
     explanation:
       'The weavers have too little to grip between stakes this far apart. The wall will be loose, with gaps, and the border will sag.',
-    advice:
-      'Try more stakes, thicker stakes or a smaller base, and keep the rim near the size of the base.',
+    advice: 'Try more or thicker stakes, or less flare.',
   },
   oddStakeCount: {
     title: 'Odd stake count needed',
@@ -29,7 +27,7 @@ const WARNING_TEXTS = {
     reason: 'Rounds would not alternate',
     explanation:
       'On an even count a single weaver passes in front of the same stakes on every round, so the rounds never lock together.',
-    advice: 'Use an odd number of stakes, or switch on “Weave in sets”.',
+    advice: 'Use an odd count, or weave in sets.',
   },
   evenStakeCount: {
     title: 'Even stake count is best',
@@ -37,7 +35,7 @@ const WARNING_TEXTS = {
     reason: 'Opposite sides will not match',
     explanation:
       'Square baskets and trays are easiest to keep true when each stake has another facing it. An odd count leaves one side with a stake more.',
-    advice: 'Change the base diameter or the stake length until an even count fits.',
+    advice: 'Change the base until an even count fits.',
   },
   chasingRequired: {
     title: 'Two slews must chase',
@@ -45,7 +43,7 @@ const WARNING_TEXTS = {
     reason: 'One slew needs an odd count',
     explanation:
       'On an even count one slew follows the same path on every round. You can keep this count if you start a second slew one stake back and never let it overtake the first.',
-    advice: 'Use an odd number of stakes, or switch on “Weave in sets”.',
+    advice: 'Use an odd count, or weave in sets.',
   },
   shortStakes: {
     title: 'Short stakes',
@@ -53,7 +51,7 @@ const WARNING_TEXTS = {
     reason: 'Rods too short for this basket',
     explanation:
       'Each stake has to reach into the base, up the side and on through the border. A rod’s thin tip is too weak to count, so these would run out and you would have to piece in new ones.',
-    advice: 'Try longer stakes, fewer rounds, a smaller base or a lighter border.',
+    advice: 'Try more, longer stakes and fewer rounds.',
   },
   thickWeavers: {
     title: 'Thick weavers',
@@ -69,7 +67,7 @@ const WARNING_TEXTS = {
     reason: 'Sides over a third of the base',
     explanation:
       'With sides more than a third as high as the base is wide, this is a round basket rather than a tray. It will weave just as well.',
-    advice: 'Weave fewer rounds, or choose the round form.',
+    advice: 'Weave fewer rounds, or choose Round.',
   },
 };
 
