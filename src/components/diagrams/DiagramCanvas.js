@@ -18,6 +18,13 @@ const LABEL_VARIANTS = {
   workingTag: { fontFamily: fontFamilies.title, fontSize: 14.5, color: 'onWorking' },
 };
 
+// On iOS a reused Path keeps its strokeDasharray when the prop is removed, so a dashed path never
+// shares a key with a solid one. Remove this once react-native-svg resets a nil value in
+// apple/Utils/RNSVGFabricConversions.h.
+function getPathKey({ strokeDasharray }, index) {
+  return strokeDasharray ? `dashed-${index}` : index;
+}
+
 /** Draws a scene across the full width of a Card. description is for screen readers. */
 export function DiagramCanvas({ scene, description }) {
   const styles = useStyles();
@@ -30,7 +37,7 @@ export function DiagramCanvas({ scene, description }) {
         <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
           {shapes.map(({ fill, stroke, ...pathProps }, index) => (
             <Path
-              key={index}
+              key={getPathKey(pathProps, index)}
               fill={palette[fill] ?? 'none'}
               stroke={palette[stroke] ?? 'none'}
               strokeLinejoin="round"
