@@ -71,6 +71,9 @@ function buildBatches(project, now, weaveAt) {
 }
 
 function findConflict(batches, weaveAt) {
+  // No choice of weaveAt helps until an expired batch has been soaked again.
+  if (batches.some(({ phase }) => phase === 'expired')) return null;
+
   const deadline = addHours(weaveAt, LATE_START_TOLERANCE_HOURS);
   if (batches.some(({ usableAt }) => usableAt > deadline)) return 'tooLate';
   return batches.some(({ record, useByAt }) => record && useByAt < weaveAt) ? 'tooEarly' : null;

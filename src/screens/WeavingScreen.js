@@ -1,15 +1,14 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { Screen } from '../components/layout/Screen';
-import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { AddPhotoButton } from '../components/photos/AddPhotoButton';
 import { ProjectLoader } from '../components/projects/ProjectLoader';
-import { Button } from '../components/ui/Button';
 import { KeepAwakeWhileFocused } from '../components/workshop/KeepAwakeWhileFocused';
 import { ProgressDrawing } from '../components/workshop/ProgressDrawing';
 import { StageCard } from '../components/workshop/StageCard';
 import { StageControls } from '../components/workshop/StageControls';
 import { StageTabs } from '../components/workshop/StageTabs';
+import { WeavingHeader } from '../components/workshop/WeavingHeader';
 import { WeavingLayout } from '../components/workshop/WeavingLayout';
 import { findStageIndex, listStages } from '../domain/weavingProgress';
 import { useWeavingProgress } from '../hooks/queries/useWeavingProgress';
@@ -29,33 +28,25 @@ export function WeavingScreen({ route }) {
 
 /** Reads the progress below Screen, so that a tap re-renders only what shows it. */
 function WeavingStages({ project }) {
-  const { progress, selectStage, changeRoundCount } = useWeavingProgress(project);
+  const { progress, changeProgress, changeRoundCount } = useWeavingProgress(project);
   // Looking through the stages before starting stores nothing.
   const [previewStageId, setPreviewStageId] = useState(null);
   const stages = listStages(project, progress);
   const currentIndex = findStageIndex(stages, previewStageId ?? progress.stageId);
   const { id: stageId, roundCount } = stages[currentIndex];
 
-  function showStage(nextStageId) {
-    const isInProgress = project.status === 'inProgress';
-    if (isInProgress) selectStage(nextStageId);
-    setPreviewStageId(isInProgress ? null : nextStageId);
-  }
+  const isInProgress = project.status === 'inProgress';
+  const showStage = useCallback(
+    (nextStageId) => {
+      if (isInProgress) changeProgress({ stageId: nextStageId });
+      setPreviewStageId(isInProgress ? null : nextStageId);
+    },
+    [isInProgress, changeProgress],
+  );
 
   return (
     <WeavingLayout
-      header={
-        <ScreenHeader title={project.name}>
-          {stageId !== 'finish' && (
-            <Button
-              label="Finish"
-              aria-label="Finish stage"
-              variant="plain"
-              onPress={() => showStage('finish')}
-            />
-          )}
-        </ScreenHeader>
-      }
+      header={<WeavingHeader title={project.name} stageId={stageId} onSelectStage={showStage} />}
       tabs={<StageTabs stages={stages} currentIndex={currentIndex} onSelect={showStage} />}
       controls={
         <StageControls

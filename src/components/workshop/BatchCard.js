@@ -59,7 +59,7 @@ export function BatchCard({ batch, rodCount, now, onChange, onEdit }) {
         <View style={styles.titles}>
           <Text preset="title" role="heading">{`${sizeLabel} rods`}</Text>
           <Text preset="caption" color="textSecondary">
-            {`${formatCount(rodCount, 'rod')}, ${soakTime} in the water`}
+            {`${formatCount(rodCount, 'rod')}, to soak for ${soakTime}`}
           </Text>
         </View>
         <ToneBadge label={label} tone={tone} />

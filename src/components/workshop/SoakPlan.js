@@ -3,7 +3,6 @@ import { describeSoakRange } from '../../domain/descriptions/quantities';
 import { describeSoakSummary, describeUnusedBatch } from '../../domain/descriptions/soak';
 import { buildSoakState, listUnusedBatchRecords } from '../../domain/soakState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { BasketThumbnail } from '../drawing/BasketThumbnail';
 import { TermLinks } from '../glossary/TermLinks';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
@@ -13,7 +12,6 @@ import { Text } from '../ui/Text';
 import { BatchCard } from './BatchCard';
 import { WeaveTimeCard } from './WeaveTimeCard';
 
-const DECORATION_SIZE = 170;
 const TERM_IDS = ['soaking', 'bend-test', 'mellowing', 'over-soaking'];
 
 function describeHours(hours) {
@@ -37,12 +35,7 @@ export function SoakPlan({
 
   return (
     <>
-      <SummaryPanel
-        overline={material.name}
-        title={text}
-        subtitle={advice}
-        decoration={<BasketThumbnail design={project} size={DECORATION_SIZE} />}
-      >
+      <SummaryPanel overline={material.name} title={text} subtitle={advice}>
         <StatTile label="Rods" value={totalRodCount} />
         <StatTile label="Mellow" {...describeHours(material.mellowHours)} />
         <StatTile label="Then keep" {...describeHours(material.shelfLifeHours)} />

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SHORT_STAGE_NAMES, STAGE_NAMES } from '../../domain/descriptions/weaving';
@@ -34,33 +34,41 @@ export function StageTabs({ stages, currentIndex, onSelect }) {
       contentContainerStyle={styles.content}
     >
       <View role="tablist" aria-label="Stages" onLayout={updateContentSize} style={styles.tabs}>
-        {stages.slice(0, -1).map(({ id }, index) => {
-          const isCurrent = index === currentIndex;
-          return (
-            <Touchable
-              key={id}
-              role="tab"
-              aria-label={STAGE_NAMES[id]}
-              aria-selected={isCurrent}
-              onPress={() => onSelect(id)}
-              style={styles.tab}
-            >
-              <ProgressTrack fraction={fractions[index]} isCurrent={isCurrent} />
-              <Text
-                preset={isCurrent ? 'captionStrong' : 'caption'}
-                color={isCurrent ? 'textPrimary' : 'textSecondary'}
-                maxFontSizeMultiplier={1.4}
-                isCentered
-              >
-                {SHORT_STAGE_NAMES[id]}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {stages.slice(0, -1).map(({ id }, index) => (
+          <StageTab
+            key={id}
+            stageId={id}
+            fraction={fractions[index]}
+            isCurrent={index === currentIndex}
+            onSelect={onSelect}
+          />
+        ))}
       </View>
     </ScrollView>
   );
 }
+
+const StageTab = memo(function StageTab({ stageId, fraction, isCurrent, onSelect }) {
+  return (
+    <Touchable
+      role="tab"
+      aria-label={STAGE_NAMES[stageId]}
+      aria-selected={isCurrent}
+      onPress={() => onSelect(stageId)}
+      style={styles.tab}
+    >
+      <ProgressTrack fraction={fraction} isCurrent={isCurrent} />
+      <Text
+        preset={isCurrent ? 'captionStrong' : 'caption'}
+        color={isCurrent ? 'textPrimary' : 'textSecondary'}
+        maxFontSizeMultiplier={1.4}
+        isCentered
+      >
+        {SHORT_STAGE_NAMES[stageId]}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },

@@ -23,6 +23,7 @@ export function WeaveTimeCard({ state, now, onPick, onChange }) {
 
   const day = formatShortDay(weaveAt, now);
   const time = formatClockTime(weaveAt);
+  const isEarliest = weaveAt.getTime() === earliestWeaveAt.getTime();
   const conflictText = conflict && describeSoakConflict(state, now);
   return (
     <Card
@@ -55,7 +56,9 @@ export function WeaveTimeCard({ state, now, onPick, onChange }) {
           tone="warning"
           title={conflictText.text}
           message={conflictText.advice}
-          action={{ label: 'Use the earliest', onPress: () => onChange(earliestWeaveAt) }}
+          action={
+            !isEarliest && { label: 'Use the earliest', onPress: () => onChange(earliestWeaveAt) }
+          }
         />
       )}
     </Card>

@@ -2,15 +2,17 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { sizes, spacing } from '../../styles/metrics';
 
-/** Only children scroll. The controls sit under them, or beside them in landscape. */
+const MIN_STACKED_HEIGHT = 560;
+
+/** Only children scroll. The controls sit under them, or beside them on a phone in landscape. */
 export function WeavingLayout({ header, tabs, controls, children }) {
   const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const hasTwoColumns = width > height && height < MIN_STACKED_HEIGHT;
   return (
-    <View style={[styles.fill, !isLandscape && styles.column]}>
+    <View style={styles.column}>
       {header}
       {tabs}
-      <View style={[styles.body, isLandscape && styles.row]}>
+      <View style={[styles.body, hasTwoColumns && styles.row]}>
         <ScrollView
           alwaysBounceVertical={false}
           style={styles.fill}
@@ -18,7 +20,7 @@ export function WeavingLayout({ header, tabs, controls, children }) {
         >
           {children}
         </ScrollView>
-        <View style={isLandscape && styles.sideControls}>{controls}</View>
+        <View style={hasTwoColumns && styles.fill}>{controls}</View>
       </View>
     </View>
   );
@@ -26,9 +28,8 @@ export function WeavingLayout({ header, tabs, controls, children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentMaxWidth },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.contentMaxWidth },
   body: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   row: { flexDirection: 'row' },
   content: { flexGrow: 1, gap: spacing.md },
-  sideControls: { flex: 1, justifyContent: 'flex-end', maxWidth: sizes.dialogMaxWidth },
 });

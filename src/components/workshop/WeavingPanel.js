@@ -54,13 +54,19 @@ export function WeavingPanel({ action, secondaryAction, children }) {
 
 const useStyles = createStylesHook((colors) => ({
   panel: {
+    flexGrow: 1,
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.lg,
     backgroundColor: colors.panel,
   },
   compactPanel: { gap: spacing.sm, padding: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.md, minHeight: BUTTON_HEIGHTS.regular },
+  buttons: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    minHeight: BUTTON_HEIGHTS.regular,
+  },
   compactButtons: { minHeight: BUTTON_HEIGHTS.compact },
   button: {
     flexDirection: 'row',
@@ -70,7 +76,7 @@ const useStyles = createStylesHook((colors) => ({
     padding: spacing.sm,
     borderRadius: radii.lg,
   },
-  primaryButton: { flex: 3, backgroundColor: colors.panelAccent },
+  primaryButton: { flex: 4, backgroundColor: colors.panelAccent },
   secondaryButton: { flex: 1, borderWidth: 1, borderColor: colors.panelBorder },
   label: { flexShrink: 1 },
 }));

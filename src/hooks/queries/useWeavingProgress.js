@@ -43,5 +43,5 @@ export function useWeavingProgress(project) {
     if (nextCount >= 0) changeProgress({ stageId, roundDelta });
   }
 
-  return { progress, changeRoundCount, selectStage: (stageId) => changeProgress({ stageId }) };
+  return { progress, changeProgress, changeRoundCount };
 }

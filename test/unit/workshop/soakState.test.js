@@ -176,3 +176,13 @@ describe('applyStatusChange', () => {
     expect(applyStatusChange(buildProject({ materialId }), 'soaking', NOW).soak).toBeNull();
   });
 });
+
+it('reports no conflict once a batch has expired', () => {
+  const batches = [buildRecord({ removedAt: '2027-01-15T10:00:00.000Z' })];
+  const project = buildSoakingProject({ batches, weaveAt: '2027-02-10T09:00Z' });
+
+  expect(buildSoakState(project, new Date('2027-02-01T09:00Z'))).toMatchObject({
+    conflict: null,
+    batches: [{ phase: 'expired' }],
+  });
+});
