@@ -38,12 +38,21 @@ function SoakPlanEditor({ project }) {
     storeWeaveTime(weaveAt);
   }
 
+  function offerUndo(previousTimes) {
+    const action = { label: 'Undo', onPress: () => storeBatchTimes(previousTimes) };
+    showToast({ message: 'Recorded time removed', action });
+  }
+
   function changeBatch(batch, changes) {
     setBatchEdit(null);
-    const times = { ...getBatchTimes(batch), ...changes };
+    const previousTimes = getBatchTimes(batch);
+    const times = { ...previousTimes, ...changes };
+    const isTimeDeleted = Object.keys(changes).some(
+      (field) => previousTimes[field] && !times[field],
+    );
     const message = validateBatchTimes(times, new Date());
     if (message) showToast({ tone: 'warning', message });
-    else storeBatchTimes(times);
+    else storeBatchTimes(times, { onSuccess: () => isTimeDeleted && offerUndo(previousTimes) });
   }
 
   return (

@@ -89,6 +89,18 @@ describe('following a soak', () => {
     expect(screen.getByText('The rods have waited too long')).toBeOnTheScreen();
   });
 
+  it('restores a deleted soakedAt on undo', async () => {
+    await renderProject();
+    await pressButton('Start soaking');
+    await pressButton('Soak plan');
+
+    await pressButton('Not in yet: 5 ft rods');
+    expect(screen.getByText('Still dry')).toBeOnTheScreen();
+
+    await pressButton('Undo');
+    expect(screen.getByLabelText('Into the water: Sat 9 Jan, 10:00. Done')).toBeOnTheScreen();
+  });
+
   it('accepts an earlier soakedAt and rejects one in the future', async () => {
     await renderProject();
     await pressButton('Start soaking');

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useAdapters } from '../../context/AdaptersContext';
 import { applyProgressChange, getWeavingProgress } from '../../domain/weavingProgress';
@@ -18,7 +18,7 @@ export function useWeavingProgress(project) {
   const adapters = useAdapters();
   const cache = useQueryClient();
   const haptics = useHaptics();
-  const queryKey = cacheKeys.weavingProgress(project.id);
+  const queryKey = useMemo(() => cacheKeys.weavingProgress(project.id), [project.id]);
 
   const { data: progress } = useQuery({
     queryKey,
@@ -34,14 +34,17 @@ export function useWeavingProgress(project) {
     useCallback(() => () => cache.invalidateQueries({ queryKey: cacheKeys.projects }), [cache]),
   );
 
-  function changeRoundCount({ id: stageId, plannedRoundCount }, roundDelta) {
-    // The cache includes taps that have not been rendered yet.
-    const nextCount = cache.getQueryData(queryKey).roundCounts[stageId] + roundDelta;
-    const hasReachedPlan = roundDelta > 0 && nextCount === plannedRoundCount;
-    if (hasReachedPlan || nextCount < 0) haptics.playFirmTick();
-    else haptics.playTick();
-    if (nextCount >= 0) changeProgress({ stageId, roundDelta });
-  }
+  const changeRoundCount = useCallback(
+    ({ id: stageId, plannedRoundCount }, roundDelta) => {
+      // The cache includes taps that have not been rendered yet.
+      const nextCount = cache.getQueryData(queryKey).roundCounts[stageId] + roundDelta;
+      const hasReachedPlan = roundDelta > 0 && nextCount === plannedRoundCount;
+      if (hasReachedPlan || nextCount < 0) haptics.playFirmTick();
+      else haptics.playTick();
+      if (nextCount >= 0) changeProgress({ stageId, roundDelta });
+    },
+    [cache, queryKey, haptics, changeProgress],
+  );
 
   return { progress, changeProgress, changeRoundCount };
 }
