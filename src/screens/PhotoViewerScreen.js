@@ -6,6 +6,7 @@ import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { PhotoViewer } from '../components/photos/PhotoViewer';
 import { ErrorState } from '../components/ui/ErrorState';
 import { Skeleton } from '../components/ui/Skeleton';
+import { ColorSchemeContext } from '../context/AppearanceContext';
 import { usePhotos } from '../hooks/queries/usePhotos';
 import { useProject } from '../hooks/queries/useProject';
 
@@ -21,7 +22,7 @@ export function PhotoViewerScreen({ navigation, route }) {
   }, [hasNoPhotos, navigation]);
 
   return (
-    <>
+    <ColorSchemeContext value="dark">
       <StatusBar style="light" />
       {photos?.length > 0 ? (
         <PhotoViewer
@@ -35,6 +36,6 @@ export function PhotoViewerScreen({ navigation, route }) {
           {isError && <ErrorState title="The photos could not be opened" onRetry={refetch} />}
         </Screen>
       )}
-    </>
+    </ColorSchemeContext>
   );
 }

@@ -53,7 +53,7 @@ function NoPhotosMessage() {
       <IconDisc icon="gallery" tone="neutral" />
       <View style={styles.emptyText}>
         <Text preset="bodyStrong">No photos yet</Text>
-        <Text color="textSecondary">Keep the base, the border and the finished basket.</Text>
+        <Text color="textSecondary">Photograph it as it grows, from the base to the border.</Text>
       </View>
     </View>
   );

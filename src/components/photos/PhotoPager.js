@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { createContext, memo, use, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, Gallery, ResumableZoom } from 'react-native-zoom-toolkit';
 
@@ -12,6 +12,12 @@ import { PhotoImage } from './PhotoImage';
 const MOUNTED_PHOTO_COUNT = 3;
 const MAX_SCALE = 4;
 const BUTTON_ZOOM_SCALE = 2.5;
+
+// Every render of Gallery 5.1.1 resets its zoom and cancels a swipe, because its reactions depend on
+// an object that it recreates. So it renders once per key, and its items read a context instead.
+// Remove both when useSizeVector in react-native-zoom-toolkit returns a stable object.
+const StaticGallery = memo(Gallery, () => true);
+const GalleryItemContext = createContext(null);
 
 /** The swipeable, zoomable photos. pager and galleryRef come from usePhotoPager. */
 export function PhotoPager({ photos, pager, galleryRef }) {
@@ -31,26 +37,31 @@ export function PhotoPager({ photos, pager, galleryRef }) {
         <ZoomedPhoto photo={photos[index]} containerSize={containerSize} />
       )}
       {containerSize && mode !== 'buttonZoom' && (
-        <Gallery
-          // Gallery does not adjust its own index when data changes length.
-          key={photos.length}
-          ref={galleryRef}
-          data={photos}
-          keyExtractor={({ id }) => id}
-          renderItem={(photo) => <FittedPhoto photo={photo} containerSize={containerSize} />}
-          initialIndex={index}
-          windowSize={MOUNTED_PHOTO_COUNT}
-          maxScale={MAX_SCALE}
-          gap={spacing.lg}
-          tapOnEdgeToItem={false}
-          onIndexChange={setIndex}
-          onTap={() => replaceMode('captionEditing', 'fitted')}
-          onZoomBegin={() => replaceMode('fitted', 'gestureZoom')}
-          onZoomEnd={() => replaceMode('gestureZoom', 'fitted')}
-        />
+        <GalleryItemContext value={{ photos, containerSize }}>
+          <StaticGallery
+            key={photos.length}
+            ref={galleryRef}
+            data={photos}
+            renderItem={(_photo, itemIndex) => <GalleryPhoto index={itemIndex} />}
+            initialIndex={index}
+            windowSize={MOUNTED_PHOTO_COUNT}
+            maxScale={MAX_SCALE}
+            gap={spacing.lg}
+            tapOnEdgeToItem={false}
+            onIndexChange={setIndex}
+            onTap={() => replaceMode('captionEditing', 'fitted')}
+            onZoomBegin={() => replaceMode('fitted', 'gestureZoom')}
+            onZoomEnd={() => replaceMode('gestureZoom', 'fitted')}
+          />
+        </GalleryItemContext>
       )}
     </View>
   );
+}
+
+function GalleryPhoto({ index }) {
+  const { photos, containerSize } = use(GalleryItemContext);
+  return <FittedPhoto photo={photos[index]} containerSize={containerSize} />;
 }
 
 /** The tap alternative to pinching and dragging. Gallery has no API that sets its scale. */
