@@ -6,8 +6,8 @@ import { getRulingVertex, getSurfacePoint, sampleRulings } from './surface';
 import { WEAVE_PATTERNS } from './weavePatterns';
 
 const BRIGHTNESS = { open: 0.85, occlusion: 0.6 };
-// A rectangular base stops short of the outline, whose corners are rounded.
-const RECTANGLE_RATIO = 0.95;
+// The outermost sticks of a rectangular base are shorter, because its corners are rounded.
+const RECTANGLE = { sizeRatio: 0.97, edgeLengthRatio: 0.8, stepCount: 10 };
 const STICK_ENDS_PER_STAKE = { radial: 0.5, rectangular: 0.25 };
 const SLATH_STICK_COUNT = 3;
 // Radii, as ratios of the base's width.
@@ -33,16 +33,18 @@ function createBaseRectangle(scene, [leftMm, rightMm], [backMm, frontMm]) {
 
 // Randing across parallel sticks that run lengthways.
 function createRectangularWeave(scene) {
-  const lengthMm = scene.shape.lengthMm * RECTANGLE_RATIO;
-  const widthMm = scene.shape.widthMm * RECTANGLE_RATIO;
-  const { x: dx, y: dy } = scene.lengthAxis;
+  const { lengthMm, widthMm } = scene.shape;
+  const edgeMm = (widthMm * RECTANGLE.sizeRatio) / 2;
   return {
-    surface: [-widthMm / 2, widthMm / 2].map((acrossMm) => ({
-      ...getBasePoint(scene, -lengthMm / 2, acrossMm),
-      dx,
-      dy,
-      normalAngle: 0,
-    })),
+    surface: sampleRange({ start: -1, end: 1 }, RECTANGLE.stepCount, (offset) => {
+      const ratio = Math.abs(offset) === 1 ? RECTANGLE.edgeLengthRatio : RECTANGLE.sizeRatio;
+      return {
+        ...getBasePoint(scene, (-lengthMm * ratio) / 2, offset * edgeMm),
+        dx: scene.lengthAxis.x * ratio,
+        dy: scene.lengthAxis.y * ratio,
+        normalAngle: 0,
+      };
+    }),
     pattern: WEAVE_PATTERNS.randing,
     startMm: 0,
     endMm: lengthMm,
@@ -71,6 +73,7 @@ function createRadialWeave(scene) {
         normalAngle: edge.normalAngle,
       };
     }),
+    isClosed: true,
     pattern: WEAVE_PATTERNS.pairing,
     startMm: shape.widthMm * SLATH_RATIOS.unwoven,
     endMm: radiusMm,

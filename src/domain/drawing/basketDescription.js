@@ -33,7 +33,7 @@ function describeSize(design, units) {
 }
 
 /** One sentence for a screen reader. It includes lengths only when units is given. */
-export function describeBasketDrawing(design, { units, progress } = {}) {
+export function describeBasketDrawing(design, { units, progress }) {
   const material = getMaterial(design.materialId).nameInSentence;
   const subject = `Drawing of ${FORM_PHRASES[design.form]} in ${material}`;
   const progressPhrase = progress && describeProgress(progress);

@@ -2,9 +2,9 @@ import { getBorder } from '../../content/borders';
 import { getStakeSize, getWeaverSize, isSetWeavingActive } from '../design';
 import { calculateDimensions } from '../dimensions';
 import { hasBuckle, hasGap } from '../spacing';
+import { STAGE_IDS } from '../weavingProgress';
 import { addSetSpiral, WEAVE_PATTERNS } from './weavePatterns';
 
-const STAGE_IDS = ['base', 'stakes', 'upsett', 'siding', 'topWale', 'border', 'handle', 'finish'];
 const MIN_TOP_RATIO = 0.4;
 const BARE_STAKE_RATIOS = { ofWall: 0.15, ofDiameter: 0.3 };
 

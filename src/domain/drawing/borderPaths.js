@@ -14,15 +14,7 @@ const ROPE_STYLES = {
   rod: { profiles: [TWIST_PROFILE], pitchRatio: 2.5, stepCountRange: { min: 20, max: 52 } },
   plait: { profiles: PLAIT_PROFILES, pitchRatio: 1.2, stepCountRange: { min: 32, max: 64 } },
 };
-// A border that lays more stakes side by side is thicker.
-const RADIUS_RATIOS = { constant: 0.85, perStakeSpan: 0.055 };
-const WORKING_EDGE_RADIUS_RATIO = 0.6;
 const BRIGHTNESS = { ambient: 0.3, direct: 0.55, innerRatio: 0.75 };
-
-function getRadiusRatio(border) {
-  if (!border) return WORKING_EDGE_RADIUS_RATIO;
-  return RADIUS_RATIOS.constant + RADIUS_RATIOS.perStakeSpan * border.stakeSpanCount;
-}
 
 function getBorderBrightness(normalAngle) {
   const innerIllumination = getIllumination(normalAngle + Math.PI) * BRIGHTNESS.innerRatio;
@@ -32,9 +24,8 @@ function getBorderBrightness(normalAngle) {
 
 /** Draws the border or, before that stage, the thinner twist of the last woven round. */
 export function buildBorderPaths(scene) {
-  const { shape, wall, rimRadius, rimPerimeter } = scene;
+  const { shape, wall, borderRadius: radius, rimPerimeter } = scene;
   const style = ROPE_STYLES[shape.border?.kind ?? 'rod'];
-  const radius = rimRadius * getRadiusRatio(shape.border);
   const stepCount = countRopeSteps(rimPerimeter, radius, style);
   const rulings = sampleRange(FULL_RANGE, stepCount, (position) => getRuling(wall, position));
   const points = rulings.map((ruling) => getRulingPoint(ruling, shape.wallHeightMm));

@@ -1,6 +1,7 @@
 import { createLine, joinSubpaths } from './pathData';
 import { measureBounds } from './sampling';
 import { createScene } from './scene';
+import { getStakeWidth } from './stakes';
 import { getRulingPoint } from './surface';
 import { describeBaseSize } from '../descriptions/design';
 import { calculateBaseSize, calculateSidingHeight } from '../dimensions';
@@ -15,8 +16,9 @@ const DIGIT_WIDTH = 8;
 const LABEL_PADDING = 5;
 const TICK_RADIUS = 3.5;
 const LINE_OFFSET = 11;
+const RIM_LABEL_GAP = 2;
 const MIN_LINE_LENGTH = 10;
-const BOTTOM_INSET = 16;
+const BOTTOM_INSET = 18;
 
 function measureText(text) {
   return [...text].reduce(
@@ -49,10 +51,22 @@ export function formatRimSize(design, units) {
   return formatBaseSize({ ...design, diameterMm: design.diameterMm + design.flareMm }, units);
 }
 
+function measureSilhouette(scene) {
+  const { wall, rimBounds, borderRadius } = scene;
+  const baseBounds = measureBounds(wall);
+  const stakeRadius = getStakeWidth(scene) / 2;
+  return measureBounds([
+    { x: baseBounds.left - stakeRadius, y: baseBounds.top },
+    { x: baseBounds.right + stakeRadius, y: baseBounds.bottom },
+    { x: rimBounds.left - borderRadius, y: rimBounds.top - borderRadius },
+    { x: rimBounds.right + borderRadius, y: rimBounds.bottom + borderRadius },
+  ]);
+}
+
 // The label interrupts the line, or precedes a line that is too short for it.
 function layOutBaseDimension(scene, label, canvas) {
   const { left, right } = measureBounds(scene.wall);
-  const y = scene.bounds.bottom + LINE_OFFSET;
+  const y = measureSilhouette(scene).bottom + LINE_OFFSET;
   const armLength = (right - left - label.width) / 2;
   const isInline = armLength >= MIN_LINE_LENGTH || left < label.width;
   const ticks = [left, right].map((x) => createLine(x, y - TICK_RADIUS, x, y + TICK_RADIUS));
@@ -65,11 +79,12 @@ function layOutBaseDimension(scene, label, canvas) {
   };
 }
 
-function layOutSidingDimension({ wall, shape, bounds }, label, maxBottom) {
+function layOutSidingDimension(scene, label, maxBottom) {
+  const { wall, shape } = scene;
   const edge = wall.reduce((rightmost, ruling) => (ruling.x > rightmost.x ? ruling : rightmost));
   const { startMm, endMm } = shape.bands.siding;
   const [bottom, top] = [startMm, endMm].map((heightMm) => getRulingPoint(edge, heightMm).y);
-  const x = bounds.right + LINE_OFFSET;
+  const x = measureSilhouette(scene).right + LINE_OFFSET;
   const ticks = [top, bottom].map((y) => createLine(x - TICK_RADIUS, y, x + TICK_RADIUS, y));
   return {
     lines: [...ticks, createLine(x, top, x, bottom)],
@@ -77,9 +92,10 @@ function layOutSidingDimension({ wall, shape, bounds }, label, maxBottom) {
   };
 }
 
-function positionRimLabel({ wall, shape, bounds }, label, maxBottom) {
-  const rim = measureBounds(wall.map((ruling) => getRulingPoint(ruling, shape.wallHeightMm)));
-  return positionLabel(label, bounds.left - label.width, (rim.top + rim.bottom) / 2, maxBottom);
+function positionRimLabel(scene, label, maxBottom) {
+  const { top, bottom } = scene.rimBounds;
+  const left = measureSilhouette(scene).left - RIM_LABEL_GAP - label.width;
+  return positionLabel(label, left, (top + bottom) / 2, maxBottom);
 }
 
 /** Returns the lines, their labels, and the insets with which to draw the basket between them. */
@@ -88,7 +104,7 @@ export function layOutDimensions(design, canvas, units) {
   const rimLabel = createLabel(`rim\n${formatRimSize(design, units).replace('× ', '×\n')}`);
   const hasFlare = design.flareMm !== 0;
   const insets = {
-    left: hasFlare ? rimLabel.width : 0,
+    left: hasFlare ? rimLabel.width + RIM_LABEL_GAP : 0,
     right: LINE_OFFSET + TICK_RADIUS + sidingLabel.width,
     bottom: BOTTOM_INSET,
   };

@@ -1,13 +1,15 @@
 import { createBasePanel } from './base';
-import { measureBounds, sampleRange } from './sampling';
+import { sampleRange } from './sampling';
 import { getIllumination } from './shading';
-import { getRuling, getRulingPoint } from './surface';
+import { getRuling } from './surface';
 import { countCurves } from './weaveStrokes';
 
-// Keeps the path text under 40 KB.
-const MAX_STROKE_COUNT = 580;
-// The path text of other parts, in strokes. An extra rope is a handle or a plait's second half.
-const STROKE_COSTS = { stake: 2, extraRope: 70 };
+// Keeps the path text under 40 KB at Bench size.
+const MAX_STROKE_COUNT = 555;
+// The path text of other parts, in strokes.
+const STROKE_COSTS = { stake: 2, handle: 70, plait: 40 };
+// The extra path text of a stroke that turns a corner.
+const CORNER_COST_RATIO = 0.8;
 const COARSENING_STEP = 1.06;
 const MAX_COARSENESS = 20;
 // In points. Crowded stakes are drawn closer, at the cost of fewer rows.
@@ -18,9 +20,9 @@ const OUTER_BRIGHTNESS = { ambient: 0.1, direct: 0.72 };
 const INNER_BRIGHTNESS = { ambient: 0.16, direct: 0.45, depth: 0.45 };
 
 // The top band stretches to meet the border, which may be drawn thinner than scale.
-function listDrawnBands({ shape, rimRadius, scale }) {
+function listDrawnBands({ shape, ropeRadius, scale }) {
   const { bands, slantRatio, wallHeightMm } = shape;
-  const borderStartMm = wallHeightMm - rimRadius / (scale * slantRatio);
+  const borderStartMm = wallHeightMm - ropeRadius / (scale * slantRatio);
   const wovenBands = Object.values(bands).filter((band) => band.roundCount > 0);
   return wovenBands.map((band, index) => {
     const endMm = index < wovenBands.length - 1 ? band.endMm : Math.max(band.endMm, borderStartMm);
@@ -47,6 +49,7 @@ function listWallPanels(scene, range, visibleStartMm, getBrightness) {
       visibleStartMm,
       pointsPerMm: Math.hypot(dx, dy),
       columnRatio: 1,
+      cornerCount: scene.shape.isRectangular ? 4 : 0,
       getBrightness,
     }));
 }
@@ -56,11 +59,11 @@ function getOuterBrightness(normalAngle) {
 }
 
 // How far down the inside of the back wall can be seen over the front wall.
-function measureVisibleDepth({ wall, shape, innerRange }) {
+function measureVisibleDepth({ wall, rimBounds, innerRange }) {
   if (!innerRange) return Infinity;
-  const opening = measureBounds(wall.map((ruling) => getRulingPoint(ruling, shape.wallHeightMm)));
+  // Samples the quarter points of innerRange, because a flared wall foreshortens unevenly.
   const slopes = sampleRange(innerRange, 4, (position) => Math.abs(getRuling(wall, position).dy));
-  return (opening.bottom - opening.top) / Math.min(...slopes.slice(1, -1));
+  return (rimBounds.bottom - rimBounds.top) / Math.min(...slopes.slice(1, -1));
 }
 
 function listPanels(scene) {
@@ -93,11 +96,22 @@ function dividePanel(panel, stakeCount, rowCoarseness) {
 }
 
 // A stroke that bends far is drawn as several, and those at the ends of the range cost more text.
-function estimateStrokeCount({ surface, range, pattern, columnCount, rowCount, firstRowIndex }) {
+function estimateStrokeCount(panel) {
+  const { surface, range, pattern, columnCount, cornerCount = 0, rowCount, firstRowIndex } = panel;
   const totalTurn = surface[surface.length - 1].normalAngle - surface[0].normalAngle;
   const curveCount = countCurves((totalTurn * pattern.length) / columnCount);
-  const strokesPerRow = (range.end - range.start) * columnCount * curveCount + pattern.length + 1;
+  const strokesPerRound =
+    columnCount * curveCount + cornerCount * pattern.length * CORNER_COST_RATIO;
+  const strokesPerRow = (range.end - range.start) * strokesPerRound + pattern.length + 1;
   return ((rowCount - firstRowIndex) * strokesPerRow * pattern.rodOffsets.length) / pattern.period;
+}
+
+function calculateStrokeBudget({ handleId, border }) {
+  return (
+    MAX_STROKE_COUNT -
+    (handleId === 'none' ? 0 : STROKE_COSTS.handle) -
+    (border?.kind === 'plait' ? STROKE_COSTS.plait : 0)
+  );
 }
 
 // Draws fewer stakes and rows than the design has where they would be illegible or over budget.
@@ -108,8 +122,7 @@ export function layOutPanels(scene) {
   const perimeter =
     shape.perimeterMm * scale * (1 + (shape.wideningPerMm * shape.stakeHeightMm) / 2);
   const columnPitch = shape.isBuckled ? MIN_COLUMN_PITCHES.buckled : MIN_COLUMN_PITCHES.normal;
-  const extraRopes = [scene.arches.length > 0, shape.border?.kind === 'plait'].filter(Boolean);
-  const maxStrokeCount = MAX_STROKE_COUNT - extraRopes.length * STROKE_COSTS.extraRope;
+  const maxStrokeCount = calculateStrokeBudget(shape);
   for (let coarseness = 1; ; coarseness *= COARSENING_STEP) {
     const legibleCount = Math.floor(perimeter / (columnPitch * ratios.column * coarseness));
     const stakeCount = Math.min(shape.stakeCount, Math.max(legibleCount, MIN_COLUMN_COUNT));

@@ -1,43 +1,55 @@
+import { layOutPanels } from './panels';
 import { createLine, joinSubpaths } from './pathData';
+import { interpolate } from './sampling';
 import { createScene } from './scene';
 import { getSurfacePoint } from './surface';
 import { DEFAULT_DESIGN } from '../design';
 
-/** A tray is seen from high enough for its base to show, and slewing leaves the stakes visible. */
+/** Thick slewing leaves the stakes visible and contrasts with the wales. */
 export const PARTS_DESIGN = {
   ...DEFAULT_DESIGN,
-  form: 'tray',
-  diameterMm: 230,
+  diameterMm: 210,
   flareMm: 60,
   stakes: 19,
   structureId: 'slewing',
-  rounds: 7,
+  rounds: 9,
+  weaverSizeId: '8ft',
   upsettRoundCount: 3,
   handleId: 'bow',
 };
 
-const LEFT_TERM_IDS = ['handle', 'border', 'top-wale', 'upsett'];
-const RIGHT_TERM_IDS = ['base', 'siding', 'stake'];
+const LEFT_TERM_IDS = ['handle', 'border', 'siding', 'upsett'];
+const RIGHT_TERM_IDS = ['top-wale', 'stake', 'base'];
 const LEADER_GAP = 4;
 // Fractions of the perimeter, on the side of the basket nearest each label.
-const WALL_POSITIONS = { border: 0.06, topWale: 0.32, upsett: 0.35, siding: 0.6 };
-const LABELLED_STAKE_INDEX = 10;
-const HANDLE_LENGTH_RATIO = 0.3;
+const WALL_POSITIONS = { border: 0.14, topWale: 0.58, upsett: 0.32, siding: 0.29, base: 0.47 };
+const LABELLED_STAKE_INDEX = 9;
+const HANDLE_LENGTH_RATIO = 0.33;
 
-function findAnchors({ wall, shape, origin, arches }) {
+// Slewing exposes a stake in the rows whose index has the same parity as its own.
+function findExposedStakePoint(scene) {
+  const { outer, stakeCount } = layOutPanels(scene);
+  const [, { startMm, endMm, rowCount }] = outer;
+  const middleRowIndex = Math.floor(rowCount / 2);
+  const rowIndex = middleRowIndex - ((middleRowIndex + LABELLED_STAKE_INDEX) % 2);
+  const heightMm = interpolate(startMm, endMm, (rowIndex + 0.5) / rowCount);
+  return getSurfacePoint(scene.wall, LABELLED_STAKE_INDEX / stakeCount, heightMm);
+}
+
+function findAnchors(scene) {
+  const { wall, shape, arches } = scene;
   const getBandPoint = ({ startMm, endMm }, position) =>
     getSurfacePoint(wall, position, (startMm + endMm) / 2);
   const { upsett, siding, topWale } = shape.bands;
   const handlePoints = arches[0].points;
-  const baseBackY = Math.min(...wall.map(({ y }) => y));
   return {
     handle: handlePoints[Math.round(handlePoints.length * HANDLE_LENGTH_RATIO)],
     border: getSurfacePoint(wall, WALL_POSITIONS.border, shape.wallHeightMm),
     'top-wale': getBandPoint(topWale, WALL_POSITIONS.topWale),
     upsett: getBandPoint(upsett, WALL_POSITIONS.upsett),
-    base: { x: origin.x, y: (origin.y + baseBackY) / 2 },
+    base: getSurfacePoint(wall, WALL_POSITIONS.base, 0),
     siding: getBandPoint(siding, WALL_POSITIONS.siding),
-    stake: getBandPoint(siding, LABELLED_STAKE_INDEX / shape.stakeCount),
+    stake: findExposedStakePoint(scene),
   };
 }
 

@@ -4,8 +4,8 @@ import { traceOutline } from './outline';
 const ELEVATIONS = { basket: 0.33, tray: 0.56, base: 0.8 };
 // Radians about the vertical axis, chosen so that no face or handle is seen edge-on.
 const YAWS = {
-  round: { none: 0, bow: 1.15, 'side-pair': 0.6 },
-  tray: { none: 0, bow: 1.25, 'side-pair': 0.5 },
+  round: { none: 0, bow: 1.02, 'side-pair': 0.6 },
+  tray: { none: 0, bow: 1.15, 'side-pair': 0.5 },
   oval: { none: 0, bow: 0.6, 'side-pair': 0.42 },
   square: { none: 0.5, bow: 0.62, 'side-pair': 0.56 },
 };

@@ -4,16 +4,16 @@ import { DEFAULT_DESIGN } from '../design';
 // Few stakes and no wales leave room for large strokes. Fixed sizes give every swatch one outline.
 const SWATCH_DESIGN = {
   ...DEFAULT_DESIGN,
-  diameterMm: 150,
-  flareMm: 45,
-  stakes: 15,
+  diameterMm: 105,
+  flareMm: 30,
+  stakes: 11,
   structureId: 'randing',
   stakeSizeId: '6ft',
-  weaverSizeId: '6ft',
+  weaverSizeId: '8ft',
   upsettRoundCount: 0,
   topWaleRoundCount: 0,
 };
-const SIDING_HEIGHT_MM = 135;
+const SIDING_HEIGHT_MM = 92;
 
 export function createSwatchDesign(entry) {
   const field = entry.kind === 'material' ? 'materialId' : 'structureId';

@@ -10,13 +10,13 @@ const OUTLINE_RATIO = 0.18;
 const STAKE_OUTLINE_WIDTH = 0.5;
 const BORDER_SHADOW = { depthRatio: 1.9, opacity: 0.42 };
 // Widths are in stake spaces. The two layers overlap, which softens their edges.
-const GROOVES = { widths: [0.62, 0.3], opacity: 0.14 };
-// The page shows through a wall with gaps.
+const GROOVES = { widths: [0.62, 0.3], paint: { fillTone: 2, opacity: 0.17 } };
+// The background shows through a wall with gaps.
 const BACKING_PAINTS = { solid: { fillTone: TONES.gap }, gaps: { fillTone: 5, opacity: 0.4 } };
 
 function buildWeavePaths(scene, panels, tones) {
   if (panels.length === 0) return [];
-  const rods = [].concat(...panels.map(buildPanelRods));
+  const rods = panels.flatMap(buildPanelRods);
   const mainPanel = panels.reduce((main, panel) => (panel.rowCount > main.rowCount ? panel : main));
   return buildRodPaths(rods, tones, mainPanel.rodThickness * OUTLINE_RATIO, scene.isThumbnail);
 }
@@ -50,13 +50,13 @@ function buildGroovePaths({ wall, shape, outerRange }, stakeCount) {
       };
       return createSurfaceQuad(wall, range, startMm, endMm);
     });
-    return createPath(quads, { fillTone: TONES.gap, opacity: GROOVES.opacity });
+    return createPath(quads, GROOVES.paint);
   });
 }
 
-function buildBorderShadowPaths({ wall, outerRange, innerRange, shape, rimRadius, scale }) {
+function buildBorderShadowPaths({ wall, outerRange, innerRange, shape, ropeRadius, scale }) {
   if (!shape.border) return [];
-  const depthMm = (BORDER_SHADOW.depthRatio * rimRadius) / (scale * shape.slantRatio);
+  const depthMm = (BORDER_SHADOW.depthRatio * ropeRadius) / (scale * shape.slantRatio);
   const startMm = Math.max(shape.wallHeightMm - depthMm, 0);
   const strips = [createSurfaceStrip(wall, outerRange, startMm, shape.wallHeightMm)];
   // The edges are swapped so that both strips wind the same way and their overlap stays filled.
@@ -67,9 +67,10 @@ function buildBorderShadowPaths({ wall, outerRange, innerRange, shape, rimRadius
 /** The base and the inside of the back wall never overlap, so they share their paths. */
 export function buildInteriorPaths(scene, { inner, base, stakeCount }) {
   const { wall, innerRange } = scene;
+  const isBaseVisible = base.length > 0;
   const visibleStartMm = Math.max(inner[0]?.visibleStartMm ?? 0, 0);
   const backing = [
-    ...base.map(() => createBaseOutline(wall)),
+    ...(isBaseVisible ? [createBaseOutline(wall)] : []),
     ...buildBacking(scene, innerRange, visibleStartMm),
   ];
   const sticks = [
@@ -80,7 +81,7 @@ export function buildInteriorPaths(scene, { inner, base, stakeCount }) {
     createPath(backing, BACKING_PAINTS.solid),
     ...buildStickPaths(scene, sticks, getStakeTone(scene, INNER_TONES)),
     ...buildWeavePaths(scene, [...base, ...inner], INNER_TONES),
-    ...buildStickPaths(scene, base.length > 0 ? buildSlathSticks(scene) : [], INNER_TONES.slath),
+    ...buildStickPaths(scene, isBaseVisible ? buildSlathSticks(scene) : [], INNER_TONES.slath),
   ];
 }
 

@@ -3,12 +3,14 @@
 import { getNoise, sampleRange } from './sampling';
 import { getRuling, getRulingVertex } from './surface';
 
+const UNBOUNDED_RANGE = { start: -Infinity, end: Infinity };
 const MAX_CURVE_ANGLE = 1;
 const MIN_VISIBLE_LENGTH = 0.3;
 // The outline supplies the rest of a rod's thickness.
 const FILL_RATIO = 0.86;
 // How far, in points, the middle of a stroke stands out from the wall.
 const RELIEF = 1;
+// The rods of a slew converge by this ratio towards the ends of a stroke.
 const STACK_TAPER = 0.45;
 const ROD_COLUMNS = { length: 7, stagger: 3 };
 const SPIRAL = { shade: 0.26, rowsPerColumn: 2, phasePerRow: 0.55 };
@@ -27,11 +29,12 @@ function measureTurn(surface, start, end) {
 }
 
 // Samples the part of a column's stroke that lies in the range. offset runs from -1 to 1 along it.
-function sampleColumn({ surface, range, pattern, columnCount }, columnIndex) {
+function sampleColumn({ surface, range, pattern, columnCount, isClosed }, columnIndex) {
+  const limits = isClosed ? UNBOUNDED_RANGE : range;
   const halfLength = pattern.length / 2;
   const centre = columnIndex + Math.round(pattern.length) / 2;
-  const start = Math.max((centre - halfLength) / columnCount, range.start);
-  const end = Math.min((centre + halfLength) / columnCount, range.end);
+  const start = Math.max((centre - halfLength) / columnCount, limits.start);
+  const end = Math.min((centre + halfLength) / columnCount, limits.end);
   if ((end - start) * columnCount < MIN_VISIBLE_LENGTH) return null;
 
   // The sharper half decides, because a square corner can lie within either half.
@@ -71,7 +74,7 @@ function traceStroke(samples, centreMm, riseMm, stackOffsetMm, radiusMm) {
   for (let index = 0; index < samples.length; index += 1) {
     const { ruling, offset, fullness } = samples[index];
     const stackMm = stackOffsetMm * (1 - STACK_TAPER * offset * offset);
-    const axisMm = Math.max(centreMm + riseMm * offset + stackMm, 0);
+    const axisMm = Math.max(centreMm + riseMm * offset + stackMm, radiusMm * fullness);
     upperEdge.push(getRulingVertex(ruling, axisMm + radiusMm * fullness));
     lowerEdge.push(getRulingVertex(ruling, axisMm - radiusMm * fullness));
   }
@@ -113,8 +116,8 @@ function buildColumnRods(panel, columnIndex, samples) {
 }
 
 export function buildPanelRods(panel) {
-  const { range, pattern, columnCount } = panel;
-  const firstIndex = Math.floor(range.start * columnCount - pattern.length);
+  const { range, pattern, columnCount, isClosed } = panel;
+  const firstIndex = isClosed ? 0 : Math.floor(range.start * columnCount - pattern.length);
   const rods = [];
   for (let index = firstIndex; index < range.end * columnCount; index += 1) {
     const samples = sampleColumn(panel, index);
