@@ -11,7 +11,7 @@ export function usePhotoPager(photos, initialPhotoId) {
     return { index: Math.max(0, initialIndex), mode: 'fitted' };
   });
 
-  // Gallery keeps the callbacks from its first render, so they must not read `state` directly.
+  // PhotoPager's Gallery keeps its first callbacks, so these two must not read `state` directly.
   function setIndex(index) {
     setState((previous) => (previous.index === index ? previous : { index, mode: 'fitted' }));
   }

@@ -190,7 +190,7 @@ it('shows a placeholder for a missing file in the cover, the grid and the row', 
 
 it('removes only the records whose files are missing', async () => {
   const { storage } = await openProjectWithPhotos(3, { missingPhotoIds: ['photo-1', 'photo-3'] });
-  expect(screen.getByText('2 photos are no longer on this phone.')).toBeOnTheScreen();
+  expect(screen.getByText('2 photos are no longer on your phone.')).toBeOnTheScreen();
 
   await pressButton('Remove records');
   await pressButton('Remove');

@@ -9,7 +9,7 @@ import {
   pressButton,
   pressHardwareBack,
 } from '../helpers/interactions';
-import { listImageUris, openProjectWithPhotos } from '../helpers/photoInteractions';
+import { addPhotoFrom, listImageUris, openProjectWithPhotos } from '../helpers/photoInteractions';
 import { advanceTime } from '../helpers/renderApp';
 
 function getPager() {
@@ -224,4 +224,15 @@ it('shows a placeholder for a file that cannot be decoded', async () => {
   await fireAndFlush(image, 'error', { nativeEvent: { error: 'Decoding failed' } });
 
   expect(screen.getByText('This photo cannot be shown')).toBeOnTheScreen();
+});
+
+it('clears the import message after visiting the viewer', async () => {
+  await openProjectWithPhotos(0);
+  await addPhotoFrom('Camera');
+
+  await pressButton('Cover photo');
+  await pressButton('Back');
+
+  expect(screen.getByText('1 of 40 photos')).toBeOnTheScreen();
+  expect(screen.queryByText('1 photo added')).not.toBeOnTheScreen();
 });

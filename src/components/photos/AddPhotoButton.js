@@ -3,7 +3,6 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { useShowToast } from '../../context/ToastContext';
 import { describeImportProgress } from '../../domain/descriptions/photos';
 import { MAX_PHOTO_COUNT } from '../../domain/project';
-import { formatCount } from '../../domain/text';
 import { usePhotoImport } from '../../hooks/queries/usePhotoImport';
 import { usePhotos } from '../../hooks/queries/usePhotos';
 import { useSheet } from '../../hooks/useSheet';
@@ -18,9 +17,10 @@ const LIMIT_MESSAGE = `This project has ${MAX_PHOTO_COUNT} photos, the most it c
 export function AddPhotoButton({ project }) {
   const sheet = useSheet();
   const { data: photos } = usePhotos(project.id);
-  const { importPhotos, isImporting, progress, result, failure } = usePhotoImport(project.id);
+  const { importPhotos, isImporting, progress, notice, isPermanentlyDenied } = usePhotoImport(
+    project.id,
+  );
   const isAtLimit = photos?.length >= MAX_PHOTO_COUNT && !isImporting;
-  const hasSucceeded = result?.savedCount > 0 && result.failedCount === 0;
 
   return (
     <View style={styles.container}>
@@ -32,21 +32,14 @@ export function AddPhotoButton({ project }) {
         isDisabled={isAtLimit}
         onPress={sheet.open}
       />
-      {failure && <FailureBanner {...failure} hasSettingsLink={result?.canAskAgain === false} />}
-      {hasSucceeded && (
-        <Banner
-          isAlert
-          tone="primary"
-          message={`${formatCount(result.savedCount, 'photo')} added`}
-        />
-      )}
+      {notice && <NoticeBanner {...notice} hasSettingsLink={isPermanentlyDenied} />}
       {isAtLimit && <Banner message={LIMIT_MESSAGE} />}
       {sheet.isOpen && <PhotoSourceSheet controller={sheet} onSelect={importPhotos} />}
     </View>
   );
 }
 
-function FailureBanner({ hasSettingsLink, ...bannerProps }) {
+function NoticeBanner({ hasSettingsLink, ...bannerProps }) {
   const showToast = useShowToast();
 
   function openSettings() {

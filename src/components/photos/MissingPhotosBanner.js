@@ -1,12 +1,16 @@
 import { describeMissingPhotos } from '../../domain/descriptions/photos';
 import { Banner } from '../ui/Banner';
 
-export function MissingPhotosBanner({ missingCount, onRemove }) {
+export function MissingPhotosBanner({
+  missingCount = 1,
+  message = describeMissingPhotos(missingCount),
+  onRemove,
+}) {
   return (
     <Banner
       tone="warning"
       icon="photoMissing"
-      message={describeMissingPhotos(missingCount)}
+      message={message}
       action={{ label: missingCount === 1 ? 'Remove record' : 'Remove records', onPress: onRemove }}
     />
   );

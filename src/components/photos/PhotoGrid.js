@@ -96,7 +96,7 @@ function PhotoTiles({ project, photos }) {
               style={styles.tile}
             >
               <PhotoImage photo={photo} style={[StyleSheet.absoluteFill, styles.image]} />
-              {isCover && <IconDisc icon="cover" size={COVER_MARK_SIZE} />}
+              {isCover && !photo.isMissing && <IconDisc icon="cover" size={COVER_MARK_SIZE} />}
             </Touchable>
           </View>
         );

@@ -18,7 +18,7 @@ export function PhotoPagingRow({ photos, index, onChangeIndex }) {
         onPress={() => onChangeIndex(index - 1)}
         style={styles.button}
       />
-      <Text color="textSecondary" isCentered style={styles.date}>
+      <Text preset="label" color="textSecondary" isCentered style={styles.date}>
         {formatTakenAt(photos[index].takenAt)}
       </Text>
       <IconButton

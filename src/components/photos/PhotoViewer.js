@@ -63,7 +63,10 @@ export function PhotoViewer({ photos, initialPhotoId, coverPhotoId }) {
         isEditing={isEditing}
       >
         {photo.isMissing && !isEditing && (
-          <MissingPhotosBanner missingCount={1} onRemove={requestDeletion} />
+          <MissingPhotosBanner
+            message="This photo is no longer on your phone."
+            onRemove={requestDeletion}
+          />
         )}
         <PhotoCaption
           caption={drafts.getCaption(photo)}

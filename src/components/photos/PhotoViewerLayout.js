@@ -21,6 +21,7 @@ export function PhotoViewerLayout({ photo, controls, isEditing, children }) {
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          style={styles.scrollView}
           contentContainerStyle={[contentColumnStyle, styles.content]}
         >
           {children}
@@ -34,9 +35,10 @@ export function PhotoViewerLayout({ photo, controls, isEditing, children }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   row: { flexDirection: 'row' },
-  sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '50%' },
+  sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '50%', justifyContent: 'center' },
   bottomPanel: { maxHeight: '60%' },
   editingPanel: { maxHeight: '100%' },
-  content: { gap: spacing.sm, paddingVertical: spacing.md },
+  scrollView: { flexGrow: 0, marginVertical: spacing.sm },
+  content: { gap: spacing.sm, paddingVertical: spacing.xs },
   controls: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

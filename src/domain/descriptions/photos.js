@@ -21,11 +21,14 @@ export function describePhotoError(error) {
   return { tone: 'danger', message: ERROR_MESSAGES[error.code] ?? DEFAULT_ERROR_MESSAGE };
 }
 
-/** Returns `{ tone, title?, message }` for a result of addPhotos, or null if nothing failed. */
-export function describeImportFailure({ status, savedCount, failedCount, error }, source) {
+/** Returns `{ tone, title?, message }` for a result of addPhotos, or null if it was cancelled. */
+export function describeImportResult({ status, savedCount, failedCount, error }, source) {
   if (status === 'denied') return { tone: 'warning', message: DENIED_MESSAGES[source] };
   if (status === 'limitReached') return describePhotoError({ code: ERROR_CODES.photoLimitReached });
-  if (failedCount === 0) return null;
+  if (status === 'cancelled') return null;
+  if (failedCount === 0) {
+    return { tone: 'primary', message: `${formatCount(savedCount, 'photo')} added` };
+  }
 
   const totalCount = savedCount + failedCount;
   if (totalCount === 1) return describePhotoError(error);
@@ -48,7 +51,7 @@ export function describeRecoveredPhotos(savedCount) {
 }
 
 export function describeMissingPhotos(missingCount) {
-  return `${formatCount(missingCount, 'photo is', 'photos are')} no longer on this phone.`;
+  return `${formatCount(missingCount, 'photo is', 'photos are')} no longer on your phone.`;
 }
 
 export function describePhotoPosition(index, photoCount) {

@@ -3,51 +3,56 @@ import { useIsMutating, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useShowToast } from '../../context/ToastContext';
-import { describeImportFailure, describePhotoError } from '../../domain/descriptions/photos';
+import { describeImportResult, describePhotoError } from '../../domain/descriptions/photos';
 import { addPhotos, recoverPendingPhoto } from '../../services/photoService';
 import { cacheKeys } from './cacheKeys';
 import { usePhotoBatchMutation } from './usePhotos';
 
 const IMPORT_MUTATION_KEY = ['photoImport'];
 
-function useShowFailureToast() {
+function useShowNoticeToast() {
   const showToast = useShowToast();
   return ({ tone, title, message }) =>
     showToast({ tone, message: title ? `${title}. ${message}` : message });
 }
 
-/** The ref is also false after unmounting, unlike the last value of useIsFocused. */
-function useIsFocusedRef() {
+/**
+ * Returns [notice, showNotice]. The notice is cleared when the screen loses focus. A batch continues
+ * after that, so showNotice then falls back to a toast.
+ */
+function useImportNotice() {
+  const showNoticeToast = useShowNoticeToast();
+  const [notice, setNotice] = useState(null);
   const isFocusedRef = useRef(false);
+
   useFocusEffect(
     useCallback(() => {
       isFocusedRef.current = true;
       return () => {
         isFocusedRef.current = false;
+        setNotice(null);
       };
     }, []),
   );
-  return isFocusedRef;
+
+  function showNotice(nextNotice) {
+    if (isFocusedRef.current) setNotice(nextNotice);
+    else if (nextNotice) showNoticeToast(nextNotice);
+  }
+
+  return [notice, showNotice];
 }
 
 /** isImporting covers every project, because only one picker may be launched at a time. */
 export function usePhotoImport(projectId) {
   const cache = useQueryClient();
-  const showFailureToast = useShowFailureToast();
-  const isFocusedRef = useIsFocusedRef();
   const isImporting = useIsMutating({ mutationKey: IMPORT_MUTATION_KEY }) > 0;
   const [progress, setProgress] = useState(null);
-  const [failure, setFailure] = useState(null);
+  const [notice, showNotice] = useImportNotice();
 
   function reportProgress(nextProgress) {
     setProgress(nextProgress);
     cache.invalidateQueries({ queryKey: cacheKeys.photos(projectId) });
-  }
-
-  // A batch continues after the maker leaves the screen, where an inline message would be unseen.
-  function reportFailure(nextFailure) {
-    if (isFocusedRef.current) setFailure(nextFailure);
-    else if (nextFailure) showFailureToast(nextFailure);
   }
 
   const { mutate, data, isPending } = usePhotoBatchMutation(
@@ -56,10 +61,10 @@ export function usePhotoImport(projectId) {
       mutationKey: IMPORT_MUTATION_KEY,
       onMutate: () => {
         setProgress(null);
-        setFailure(null);
+        showNotice(null);
       },
-      onSuccess: (result, source) => reportFailure(describeImportFailure(result, source)),
-      onError: (error) => reportFailure(describePhotoError(error)),
+      onSuccess: (result, source) => showNotice(describeImportResult(result, source)),
+      onError: (error) => showNotice(describePhotoError(error)),
     },
   );
 
@@ -67,24 +72,23 @@ export function usePhotoImport(projectId) {
     importPhotos: mutate,
     isImporting,
     progress: isPending ? progress : null,
-    result: data,
-    failure,
+    notice,
+    isPermanentlyDenied: data?.canAskAgain === false,
   };
 }
 
 /** Once, on mount, saves what was picked while Android had destroyed the app. */
 export function usePhotoRecovery(onRecover) {
-  const showFailureToast = useShowFailureToast();
+  const showNoticeToast = useShowNoticeToast();
 
   const { mutate: recoverPhotos } = usePhotoBatchMutation(recoverPendingPhoto, {
     mutationKey: IMPORT_MUTATION_KEY,
     onSuccess: (result) => {
       if (!result) return;
-      const failure = describeImportFailure(result);
-      if (failure) showFailureToast(failure);
+      if (result.failedCount > 0) showNoticeToast(describeImportResult(result));
       else onRecover(result);
     },
-    onError: (error) => showFailureToast(describePhotoError(error)),
+    onError: (error) => showNoticeToast(describePhotoError(error)),
   });
 
   useEffect(() => {
