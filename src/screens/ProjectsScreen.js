@@ -1,34 +1,29 @@
 import { useDeferredValue, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { Screen } from '../components/layout/Screen';
 import { NewProjectButton } from '../components/projects/NewProjectButton';
+import { ProjectFilters } from '../components/projects/ProjectFilters';
 import { ProjectList } from '../components/projects/ProjectList';
 import { ProjectListPlaceholder } from '../components/projects/ProjectListPlaceholder';
-import { ProjectsSummary } from '../components/projects/ProjectsSummary';
-import { StatusFilter } from '../components/projects/StatusFilter';
-import { ErrorState } from '../components/ui/ErrorState';
-import { SearchField } from '../components/ui/SearchField';
+import { ProjectListSummary } from '../components/projects/ProjectListSummary';
 import { useProjectCounts, useProjectList } from '../hooks/queries/useProjectList';
+import { useSearchScroll } from '../hooks/useSearchScroll';
 
-const SEARCH_DELAY_MS = 200;
-const NO_PROJECTS = [];
+const EMPTY_FILTER = { status: null, searchText: '' };
 
 export function ProjectsScreen() {
-  const [status, setStatus] = useState(null);
-  const [inputText, setInputText] = useState('');
-  const [searchText] = useDebounce(inputText.trim(), SEARCH_DELAY_MS);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [resetCount, setResetCount] = useState(0);
+  const scroll = useSearchScroll();
   const counts = useProjectCounts();
-  const list = useProjectList({ status, searchText });
-  const loadedProjects = list.data ?? NO_PROJECTS;
+  const list = useProjectList(filter);
   // Deferred, so that a keystroke interrupts the rendering of the previous search's rows.
-  const projects = useDeferredValue(loadedProjects);
-  const isLoading = list.isPending || list.isFetching || projects !== loadedProjects;
+  const projects = useDeferredValue(list.data);
   const isLogEmpty = counts.isSuccess && Object.values(counts.data).every((count) => count === 0);
 
   function clearFilter() {
-    setStatus(null);
-    setInputText('');
+    setFilter(EMPTY_FILTER);
+    setResetCount(resetCount + 1);
   }
 
   function loadNextPage() {
@@ -40,36 +35,42 @@ export function ProjectsScreen() {
     list.refetch();
   }
 
+  // A filter that outlived the last project would hide the next one saved.
+  if (isLogEmpty && filter !== EMPTY_FILTER) setFilter(EMPTY_FILTER);
+
   return (
     <Screen isScrollable={false}>
       <ProjectList
-        projects={list.isError ? NO_PROJECTS : projects}
+        projects={list.isError ? undefined : projects}
+        listRef={scroll.listRef}
+        minContentHeight={isLogEmpty ? 0 : scroll.minContentHeight}
         header={
           <>
-            <ProjectsSummary countByStatus={counts.data} />
+            <ProjectListSummary
+              countByStatus={counts.data}
+              hasTiles={!isLogEmpty}
+              onLayout={scroll.measureSummary}
+            />
             {!isLogEmpty && (
-              <>
-                <SearchField
-                  label="Search names and notes"
-                  value={inputText}
-                  onChangeText={setInputText}
-                />
-                <StatusFilter status={status} onChange={setStatus} />
-              </>
+              <ProjectFilters
+                key={resetCount}
+                filter={filter}
+                onChange={(changes) => setFilter((previous) => ({ ...previous, ...changes }))}
+                onFocusSearch={scroll.scrollToSearch}
+              />
             )}
           </>
         }
         placeholder={
-          list.isError ? (
-            <ErrorState title="Your baskets could not be read" onRetry={reloadProjects} />
-          ) : (
-            <ProjectListPlaceholder
-              isLoading={isLoading}
-              isFiltered={!isLogEmpty && (status !== null || searchText !== '')}
-              onClearFilter={clearFilter}
-            />
-          )
+          <ProjectListPlaceholder
+            hasFailed={list.isError || counts.isError}
+            isLogEmpty={isLogEmpty}
+            isFiltered={filter.status !== null || filter.searchText !== ''}
+            onRetry={reloadProjects}
+            onClearFilter={clearFilter}
+          />
         }
+        onLayout={scroll.measureList}
         onEndReached={loadNextPage}
       />
       <NewProjectButton />

@@ -1,5 +1,5 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { describeNextStep } from '../../domain/descriptions/nextStep';
@@ -13,12 +13,18 @@ import { ProjectRow } from './ProjectRow';
 // Each row draws a basket, so rows are mounted in small batches and only near the viewport.
 const WINDOW_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 5 };
 
-export function ProjectList({ projects, header, placeholder, onEndReached }) {
+export function ProjectList({
+  projects,
+  header,
+  placeholder,
+  listRef,
+  minContentHeight,
+  onLayout,
+  onEndReached,
+}) {
   const navigation = useNavigation();
   const { units } = useSettings();
   const now = useCurrentTime();
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
 
   const openProject = useCallback(
     (projectId) => navigation.navigate('ProjectDetail', { projectId }),
@@ -49,9 +55,10 @@ export function ProjectList({ projects, header, placeholder, onEndReached }) {
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={placeholder}
       ItemSeparatorComponent={RowSeparator}
+      onLayout={onLayout}
       onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[contentColumnStyle, styles.content]}
+      contentContainerStyle={[contentColumnStyle, styles.content, { minHeight: minContentHeight }]}
       {...WINDOW_PROPS}
     />
   );
@@ -62,7 +69,7 @@ function RowSeparator() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.lg, paddingBottom: NEW_PROJECT_BUTTON_CLEARANCE },
+  content: { paddingBottom: NEW_PROJECT_BUTTON_CLEARANCE },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   separator: { height: spacing.md },
 });

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { DEFAULT_DESIGN } from '../../domain/design';
 import { BasketThumbnail } from '../drawing/BasketThumbnail';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { IconDisc } from '../ui/IconDisc';
 import { Skeleton } from '../ui/Skeleton';
 
@@ -10,10 +11,16 @@ const PICTURE_DESIGN = { ...DEFAULT_DESIGN, rounds: 22, flareMm: 90, handleId: '
 const PICTURE_SIZE = 160;
 
 /** What the project list shows while it has no rows. */
-export function ProjectListPlaceholder({ isLoading, isFiltered, onClearFilter }) {
+export function ProjectListPlaceholder({
+  hasFailed,
+  isLogEmpty,
+  isFiltered,
+  onRetry,
+  onClearFilter,
+}) {
   const navigation = useNavigation();
 
-  if (isLoading) return <Skeleton label="Loading your baskets" />;
+  if (hasFailed) return <ErrorState title="Your baskets could not be read" onRetry={onRetry} />;
   if (isFiltered) {
     return (
       <EmptyState
@@ -24,6 +31,7 @@ export function ProjectListPlaceholder({ isLoading, isFiltered, onClearFilter })
       />
     );
   }
+  if (!isLogEmpty) return <Skeleton label="Loading your baskets" />;
   return (
     <EmptyState
       picture={<BasketThumbnail design={PICTURE_DESIGN} size={PICTURE_SIZE} />}

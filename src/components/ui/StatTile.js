@@ -1,18 +1,20 @@
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { radii, spacing } from '../../styles/metrics';
 import { Text } from './Text';
 
 export function StatTile({ label, value, unit }) {
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const unitSuffix = unit ? ` ${unit}` : '';
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}${unitSuffix}`}
-      style={styles.tile}
+      style={[styles.tile, isNarrowWindow && styles.narrowTile]}
     >
       <Text preset="caption" color="onPanelSecondary">
         {label}
@@ -39,4 +41,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.panelDivider,
     backgroundColor: colors.panelTile,
   },
+  narrowTile: { paddingHorizontal: spacing.sm },
 }));

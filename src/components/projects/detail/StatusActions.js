@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { suggestNextStatus } from '../../../domain/descriptions/project';
 import { useProjectMutation } from '../../../hooks/queries/useProjectMutation';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { changeProjectStatus } from '../../../services/projectService';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -11,6 +12,7 @@ import { StatusDialog } from './StatusDialog';
 /** Calls onChanged(project) once a new status is stored. */
 export function StatusActions({ project, onChanged }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const isNarrowWindow = useIsNarrowWindow();
   const mutation = useProjectMutation(
     (adapters, status) => changeProjectStatus(adapters, project.id, status),
     { isErrorInline: isDialogOpen },
@@ -38,7 +40,12 @@ export function StatusActions({ project, onChanged }) {
   return (
     <>
       <ButtonRow>
-        <Button label="Change status" variant="secondary" onPress={openDialog} />
+        <Button
+          label={isNarrowWindow ? 'Status' : 'Change status'}
+          aria-label="Change status"
+          variant="secondary"
+          onPress={openDialog}
+        />
         {nextStatus ? (
           <Button label={nextStatus.label} onPress={() => changeStatus(nextStatus.status)} />
         ) : (

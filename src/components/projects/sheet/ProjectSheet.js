@@ -25,20 +25,18 @@ export function ProjectSheet({ controller, draft, onSaved }) {
   }
 
   return (
-    <>
-      <Sheet
-        controller={controller}
-        height={draft.isNotesOnly ? NOTES_SHEET_HEIGHT : undefined}
-        onCloseRequest={isDirty ? openDiscardDialog : undefined}
-      >
-        <ProjectForm
-          draft={draft}
-          hasDraftWriteFailed={hasWriteFailed}
-          onChange={storeFields}
-          onSaved={(project) => closeSheet(() => onSaved(project.id))}
-          onCancel={isDirty ? openDiscardDialog : closeSheet}
-        />
-      </Sheet>
+    <Sheet
+      controller={controller}
+      height={draft.isNotesOnly ? NOTES_SHEET_HEIGHT : undefined}
+      onCloseRequest={isDirty ? openDiscardDialog : undefined}
+    >
+      <ProjectForm
+        draft={draft}
+        hasDraftWriteFailed={hasWriteFailed}
+        onChange={storeFields}
+        onSaved={(project) => closeSheet(() => onSaved(project.id))}
+        onCancel={isDirty ? openDiscardDialog : closeSheet}
+      />
       {isDiscardDialogOpen && (
         <ConfirmDialog
           icon="edit"
@@ -55,6 +53,6 @@ export function ProjectSheet({ controller, draft, onSaved }) {
           onCancel={() => setIsDiscardDialogOpen(false)}
         />
       )}
-    </>
+    </Sheet>
   );
 }

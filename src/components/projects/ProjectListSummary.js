@@ -1,0 +1,41 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getStatusName } from '../../domain/descriptions/project';
+import { DEFAULT_DESIGN } from '../../domain/design';
+import { spacing } from '../../styles/metrics';
+import { BasketThumbnail } from '../drawing/BasketThumbnail';
+import { StatTile } from '../ui/StatTile';
+import { SummaryPanel } from '../ui/SummaryPanel';
+
+const COUNTED_STATUSES = ['soaking', 'inProgress', 'finished'];
+const DECORATION_DESIGN = { ...DEFAULT_DESIGN, structureId: 'slewing', stakes: 25, flareMm: 70 };
+const DECORATION_SIZE = 170;
+
+/** countByStatus is undefined until it has loaded. */
+export const ProjectListSummary = memo(function ProjectListSummary({
+  countByStatus,
+  hasTiles,
+  onLayout,
+}) {
+  return (
+    <View onLayout={onLayout} style={styles.container}>
+      <SummaryPanel
+        overline="Projects"
+        title="Your baskets"
+        decoration={<BasketThumbnail design={DECORATION_DESIGN} size={DECORATION_SIZE} />}
+      >
+        {hasTiles &&
+          COUNTED_STATUSES.map((status) => (
+            <StatTile
+              key={status}
+              label={getStatusName(status)}
+              value={countByStatus?.[status] ?? '–'}
+            />
+          ))}
+      </SummaryPanel>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ container: { paddingTop: spacing.lg } });

@@ -1,0 +1,27 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { useElementSize } from './useElementSize';
+
+/** Scrolls away the summary panel above a list's search field, so that rows clear the keyboard. */
+export function useSearchScroll() {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  const [listSize, measureList] = useElementSize();
+  const [summarySize, measureSummary] = useElementSize();
+  const summaryHeight = summarySize?.height ?? 0;
+
+  function scrollToOffset(offset) {
+    listRef.current.scrollToOffset({ offset, animated: false });
+  }
+
+  return {
+    listRef,
+    measureList,
+    measureSummary,
+    // However few rows match, the summary can stay scrolled away and the search field keeps still.
+    minContentHeight: (listSize?.height ?? 0) + summaryHeight,
+    scrollToOffset,
+    scrollToSearch: () => scrollToOffset(summaryHeight),
+  };
+}
