@@ -1,6 +1,6 @@
 import { TechniqueDiagram } from '../components/diagrams/TechniqueDiagram';
 import { FavouriteStar } from '../components/glossary/FavouriteStar';
-import { TermSummary } from '../components/glossary/GlossaryPanels';
+import { TermDefinition } from '../components/glossary/TermDefinition';
 import { TermLinks } from '../components/glossary/TermLinks';
 import { TermSteps } from '../components/glossary/TermSteps';
 import { Screen } from '../components/layout/Screen';
@@ -16,10 +16,7 @@ export function TermDetailScreen({ route }) {
   const term = getTerm(route.params.termId);
   return (
     <Screen header={<TermHeader term={term} />}>
-      <TermSummary term={term} />
-      <Card>
-        <Text>{term.definition}</Text>
-      </Card>
+      <TermDefinition term={term} />
       <TechniqueDiagram termId={term.id} />
       {term.steps ? <TermSteps steps={term.steps} commonMistake={term.commonMistake} /> : null}
       <Card title="Related terms">
@@ -41,7 +38,7 @@ function TermHeader({ term }) {
   const { termIds } = useFavourites();
   const setFavourite = useSetFavourite();
   return (
-    <ScreenHeader title="Glossary">
+    <ScreenHeader title={term.term}>
       <FavouriteStar term={term} isFavourite={termIds.includes(term.id)} onChange={setFavourite} />
     </ScreenHeader>
   );

@@ -10,7 +10,7 @@ import { Card } from '../ui/Card';
 import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
 import { GlossaryChips } from './GlossaryChips';
-import { GlossarySummary } from './GlossaryPanels';
+import { GlossarySummary } from './GlossarySummary';
 
 // In a shorter window, the chips and the keyboard together leave no room for results.
 const MIN_HEIGHT_FOR_CHIPS_WITH_KEYBOARD = 700;

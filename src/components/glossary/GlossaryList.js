@@ -6,9 +6,10 @@ import { buildGlossaryRows } from '../../domain/glossaryRows';
 import { useSetFavourite } from '../../hooks/queries/useFavourites';
 import { radii, spacing } from '../../styles/metrics';
 import { contentColumnStyle } from '../layout/Screen';
+import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { Text } from '../ui/Text';
 import { LetterRow, TermRow, calculateRowHeights } from './GlossaryRows';
-import { LETTER_INDEX_CLEARANCE, LetterIndex } from './LetterIndex';
+import { LetterIndex } from './LetterIndex';
 
 // In screen heights. Every mounted row can change on a keystroke, so the window is small.
 const WINDOW_SIZE = 3;
@@ -107,7 +108,7 @@ function PageHeading({ title }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  content: { paddingBottom: LETTER_INDEX_CLEARANCE },
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   edge: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
   top: {
     paddingHorizontal: spacing.lg,

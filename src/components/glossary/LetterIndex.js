@@ -3,16 +3,14 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { radii, spacing } from '../../styles/metrics';
-import { contentColumnStyle } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Dialog } from '../ui/Dialog';
+import { FloatingButton } from '../ui/FloatingButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const ALPHABET = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-const BUTTON_SIZE = 60;
-export const LETTER_INDEX_CLEARANCE = BUTTON_SIZE + 2 * spacing.md;
 
 /** A floating button that opens the alphabet. A letter without a row in letterRows is disabled. */
 export function LetterIndex({ letterRows, onSelectRow, onSelectTop }) {
@@ -47,12 +45,12 @@ export function LetterIndex({ letterRows, onSelectRow, onSelectTop }) {
   }
 
   return (
-    <View style={[contentColumnStyle, styles.anchor]}>
-      <Touchable aria-label="A–Z index" onPress={() => setIsOpen(true)} style={styles.button}>
+    <>
+      <FloatingButton label="A–Z index" onPress={() => setIsOpen(true)}>
         <Text preset="heading" color="onPrimary" maxFontSizeMultiplier={1.2}>
           A–Z
         </Text>
-      </Touchable>
+      </FloatingButton>
       {isOpen && (
         <Dialog title="Jump to a letter" onClose={() => setIsOpen(false)}>
           <View style={styles.grid}>{ALPHABET.map(renderLetter)}</View>
@@ -62,27 +60,12 @@ export function LetterIndex({ letterRows, onSelectRow, onSelectTop }) {
           </ButtonRow>
         </Dialog>
       )}
-    </View>
+    </>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  anchor: {
-    position: 'absolute',
-    bottom: spacing.md,
-    alignItems: 'flex-end',
-    pointerEvents: 'box-none',
-  },
-  button: {
-    width: BUTTON_SIZE,
-    height: BUTTON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-    boxShadow: `0 4px 10px ${colors.raisedShadow}`,
-  },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xxs },
   letter: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },
   enabledLetter: { backgroundColor: colors.primarySurface },
 }));

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 
 import { GLOSSARY_TERMS } from '../../content/glossary';
-import { listTermLabels } from '../../domain/descriptions/glossary';
 import { DEFAULT_DESIGN } from '../../domain/design';
 import { BasketThumbnail } from '../drawing/BasketThumbnail';
 import { StatTile } from '../ui/StatTile';
@@ -20,14 +19,3 @@ export const GlossarySummary = memo(function GlossarySummary({ favouriteCount })
     </SummaryPanel>
   );
 });
-
-export function TermSummary({ term }) {
-  return (
-    <SummaryPanel
-      overline={listTermLabels(term).join(' · ')}
-      title={term.term}
-      subtitle={term.aliases.length > 0 ? `Also ${term.aliases.join(', ')}` : null}
-      decoration={DECORATION}
-    />
-  );
-}

@@ -1,0 +1,155 @@
+import { screen } from '@testing-library/react-native';
+
+import { createDiskFullError } from '../fakes/errors';
+import { listGlossaryTerms, searchTerms } from '../helpers/glossary';
+import { openTab, pressButton, pressByRole, selectOption } from '../helpers/interactions';
+import { renderApp } from '../helpers/renderApp';
+
+async function renderGlossary() {
+  const { adapters } = await renderApp();
+  await openTab('Glossary');
+  return adapters;
+}
+
+async function renderTerm(headword) {
+  await renderGlossary();
+  await searchTerms(headword);
+  await pressButton(new RegExp(`^${headword},`));
+}
+
+function getStar(headword) {
+  return screen.getByRole('checkbox', { name: `Favourite ${headword}` });
+}
+
+it('lists terms alphabetically under their letter', async () => {
+  await renderGlossary();
+
+  expect(screen.getByRole('heading', { name: 'B' })).toBeOnTheScreen();
+  expect(listGlossaryTerms().slice(0, 3)).toEqual(['Back', 'Base', 'Base stick']);
+});
+
+it('replaces the drawing and letters with ranked results during a search', async () => {
+  await renderGlossary();
+
+  await searchTerms('randng');
+
+  expect(listGlossaryTerms()[0]).toBe('Randing');
+  expect(screen.queryByText('Parts of a basket')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'R' })).not.toBeOnTheScreen();
+});
+
+it('combines a category chip with a topic chip', async () => {
+  await renderGlossary();
+
+  await selectOption('Bases');
+  await pressByRole('checkbox', 'Weaves');
+
+  expect(listGlossaryTerms()).toEqual(['Chain pairing', 'Pairing', 'Reverse pairing']);
+  expect(screen.getByText('3 terms')).toBeOnTheScreen();
+});
+
+it('enables only the letters of the filtered list in the index', async () => {
+  await renderGlossary();
+  await selectOption('Borders');
+
+  await pressButton('A–Z index');
+
+  expect(screen.getByRole('button', { name: 'Jump to P' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Jump to W' })).toBeDisabled();
+});
+
+it('clears the chips and keeps the query from the empty state of a filtered search', async () => {
+  await renderGlossary();
+  await pressByRole('checkbox', 'Tools');
+  await searchTerms('toffee');
+  expect(screen.getByText('No match among tools')).toBeOnTheScreen();
+
+  await pressButton('Search all terms');
+
+  expect(listGlossaryTerms()).toEqual(['Buff willow']);
+});
+
+it('shows the empty state after the last favourite is unstarred', async () => {
+  await renderGlossary();
+  await pressByRole('checkbox', 'Favourite Base');
+  await pressByRole('checkbox', 'Favourites only');
+
+  await pressByRole('checkbox', 'Favourite Base');
+
+  expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
+});
+
+it('checks a star before its write completes', async () => {
+  const { storage } = await renderGlossary();
+  storage.runTransaction(() => new Promise(() => {}));
+
+  await pressByRole('checkbox', 'Favourite Base');
+
+  expect(getStar('Base')).toBeChecked();
+});
+
+it('reverts a star and shows a message when its write fails', async () => {
+  const { storage } = await renderGlossary();
+  storage.failWrites(createDiskFullError());
+
+  await pressByRole('checkbox', 'Favourite Base');
+
+  expect(getStar('Base')).not.toBeChecked();
+  expect(screen.getByText(/Not enough space/)).toBeOnTheScreen();
+});
+
+it('keeps the terms listed when reading favourites fails, and retries', async () => {
+  const { adapters } = await renderApp();
+  await adapters.storage.favourites.put({ termId: 'base', createdAt: '2027-01-01T09:00:00.000Z' });
+  adapters.storage.failReads();
+  await openTab('Glossary');
+  expect(screen.getByText('Your favourites could not be read.')).toBeOnTheScreen();
+  expect(getStar('Base')).not.toBeChecked();
+
+  adapters.storage.clearFailures();
+  await pressButton('Try again');
+
+  expect(getStar('Base')).toBeChecked();
+});
+
+it('reaches the steps of a border in two presses from the labelled basket', async () => {
+  await renderGlossary();
+
+  await pressButton('Border');
+  await pressByRole('link', 'Four-behind-two');
+
+  expect(screen.getByText(/^Repeat all round.*in front of three.*behind two/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Laying an upright down behind only one/)).toBeOnTheScreen();
+});
+
+it('shows topic, category, aliases, definition and diagram in Term Detail', async () => {
+  await renderTerm('Slewing');
+
+  expect(screen.getByText('Weave · Filed under Wales')).toBeOnTheScreen();
+  expect(screen.getByText('Also: slew, slue')).toBeOnTheScreen();
+  expect(screen.getByText(/^Two or more rods woven together/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Next/ })).toBeOnTheScreen();
+});
+
+it('shows in the list a star set in Term Detail', async () => {
+  await renderTerm('Bodkin');
+
+  await pressByRole('checkbox', 'Favourite Bodkin');
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Search the glossary')).toHaveDisplayValue('Bodkin');
+  expect(getStar('Bodkin')).toBeChecked();
+});
+
+it('retraces term and library links on Back', async () => {
+  await renderTerm('Slewing');
+  await pressByRole('link', 'Siding');
+  await pressButton(/^Randing\. Structure/);
+  expect(screen.getByRole('button', { name: 'Use on Bench' })).toBeOnTheScreen();
+
+  await pressButton('Back');
+  expect(screen.getByRole('heading', { name: 'Siding' })).toBeOnTheScreen();
+
+  await pressButton('Back');
+  expect(screen.getByText(/^Two or more rods woven together/)).toBeOnTheScreen();
+});
