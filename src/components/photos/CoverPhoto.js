@@ -9,7 +9,9 @@ import { buildCardSurface } from '../ui/Card';
 import { Touchable } from '../ui/Touchable';
 import { PhotoImage } from './PhotoImage';
 
-const HEIGHT_TO_SHORT_SIDE_RATIO = 0.7;
+// Frame heights, relative to the window's short side. A wide frame would crop off a tall handle.
+const LANDSCAPE_HEIGHT_RATIO = 0.7;
+const PORTRAIT_HEIGHT_RATIO = 1;
 
 /** Renders nothing for a project without photos. */
 export function CoverPhoto({ project }) {
@@ -19,10 +21,13 @@ export function CoverPhoto({ project }) {
   const { data: photos, isError } = usePhotos(project.id);
   if (project.coverPhotoId === null || isError) return null;
 
-  const shortSide = Math.min(window.width, window.height, sizes.contentMaxWidth);
-  const frameStyle = [styles.frame, { height: shortSide * HEIGHT_TO_SHORT_SIDE_RATIO }];
   const photo = photos?.find(({ id }) => id === project.coverPhotoId);
-  // The empty frame keeps the content below it in position while the query loads.
+  const isPortrait = photo !== undefined && photo.heightPx >= photo.widthPx;
+  const heightRatio =
+    isPortrait && window.height > window.width ? PORTRAIT_HEIGHT_RATIO : LANDSCAPE_HEIGHT_RATIO;
+  const shortSide = Math.min(window.width, window.height, sizes.contentMaxWidth);
+  const frameStyle = [styles.frame, { height: shortSide * heightRatio }];
+  // The empty frame reserves space while the query loads.
   if (!photo) return <View style={frameStyle} />;
 
   return (

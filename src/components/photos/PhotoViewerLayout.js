@@ -35,7 +35,7 @@ export function PhotoViewerLayout({ photo, controls, isEditing, children }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   row: { flexDirection: 'row' },
-  sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '50%', justifyContent: 'center' },
+  sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '50%', justifyContent: 'flex-end' },
   bottomPanel: { maxHeight: '60%' },
   editingPanel: { maxHeight: '100%' },
   scrollView: { flexGrow: 0, marginVertical: spacing.sm },
