@@ -40,7 +40,8 @@ function listWordSequences(text) {
   );
 }
 
-function getSearchIndex() {
+/** Builds the index on the first call. Calling it early keeps that cost out of the first keystroke. */
+export function ensureSearchIndex() {
   if (!searchIndex) {
     searchIndex = new MiniSearch({
       fields: ALL_FIELDS,
@@ -68,16 +69,10 @@ function buildTypoQuery(word) {
 }
 
 function findTermIds(words, fields, buildWordQuery) {
-  const query = {
-    fields,
-    combineWith: 'OR',
-    queries: [
-      buildWordQuery(words.join('')),
-      { combineWith: 'AND', queries: words.map(buildWordQuery) },
-    ],
-  };
-  return getSearchIndex()
-    .search(query)
+  const queries = [buildWordQuery(words.join(''))];
+  if (words.length > 1) queries.push({ combineWith: 'AND', queries: words.map(buildWordQuery) });
+  return ensureSearchIndex()
+    .search({ fields, combineWith: 'OR', queries })
     .map(({ id }) => id);
 }
 

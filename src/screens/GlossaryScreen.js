@@ -10,6 +10,7 @@ import {
   hasActiveFilter,
   hasSearchQuery,
 } from '../domain/glossaryFilter';
+import { ensureSearchIndex } from '../domain/glossarySearch';
 import { formatCount } from '../domain/text';
 import { useFavourites } from '../hooks/queries/useFavourites';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -20,6 +21,14 @@ function mergeFilter(filter, changes) {
 }
 
 export function GlossaryScreen({ navigation }) {
+  return (
+    <Screen isScrollable={false}>
+      <FilteredGlossary navigation={navigation} />
+    </Screen>
+  );
+}
+
+function FilteredGlossary({ navigation }) {
   const [filter, changeFilter] = useReducer(mergeFilter, DEFAULT_GLOSSARY_FILTER);
   const favourites = useFavourites();
   const scroll = useGlossaryScroll();
@@ -34,29 +43,32 @@ export function GlossaryScreen({ navigation }) {
   const title = formatCount(terms.length, 'term');
   useAnnouncement(hasActiveFilter(filter) ? title : null);
 
+  function startSearch() {
+    scroll.scrollToSearch();
+    ensureSearchIndex();
+  }
+
   return (
-    <Screen isScrollable={false}>
-      <GlossaryList
-        terms={terms}
-        title={title}
-        hasLetters={!hasSearchQuery(filter)}
-        favouriteTermIds={favourites.termIds}
-        scroll={scroll}
-        onOpenTerm={openTerm}
-        header={
-          <GlossaryHeader
-            filter={filter}
-            favourites={favourites}
-            onChangeFilter={changeFilter}
-            onOpenTerm={openTerm}
-            onFocusSearch={scroll.scrollToSearch}
-            onSummaryLayout={scroll.measureSummary}
-          />
-        }
-        emptyState={
-          <EmptyGlossary filter={filter} favourites={favourites} onChangeFilter={changeFilter} />
-        }
-      />
-    </Screen>
+    <GlossaryList
+      terms={terms}
+      title={title}
+      hasLetters={!hasSearchQuery(filter)}
+      favouriteTermIds={favourites.termIds}
+      scroll={scroll}
+      onOpenTerm={openTerm}
+      header={
+        <GlossaryHeader
+          filter={filter}
+          favourites={favourites}
+          onChangeFilter={changeFilter}
+          onOpenTerm={openTerm}
+          onFocusSearch={startSearch}
+          onSummaryLayout={scroll.measureSummary}
+        />
+      }
+      emptyState={
+        <EmptyGlossary filter={filter} favourites={favourites} onChangeFilter={changeFilter} />
+      }
+    />
   );
 }

@@ -2,6 +2,8 @@ import { expect, getButton, openTab, test } from './fixtures';
 
 // A letter's heading sits this far below the top of its row.
 const HEADING_INSET = 5.5;
+const LETTER_ROW_HEIGHT = 39;
+const SEARCH_FIELD_INSET = 12;
 
 async function jumpToLetter(page, letter) {
   await getButton(page, 'A–Z index').click();
@@ -22,11 +24,11 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('jumps to the first term of a letter, forwards and backwards', async ({ page }) => {
-  for (const headword of ['Wale', 'Catalan base', 'Randing']) {
+  for (const headword of ['Tension tray', 'Catalan base', 'Randing']) {
     await jumpToLetter(page, headword[0]);
 
     const row = page.getByRole('button', { name: new RegExp(`^${headword},`) });
-    await expect.poll(() => getTop(row)).toBe(39);
+    await expect.poll(() => getTop(row)).toBe(LETTER_ROW_HEIGHT);
   }
 });
 
@@ -48,5 +50,5 @@ test('keeps the search field focused at the top while the results change', async
 
   await expect(page.getByText('1 term', { exact: true })).toBeVisible();
   await expect(searchField).toBeFocused();
-  expect(await getTop(searchField)).toBe(12);
+  expect(await getTop(searchField)).toBe(SEARCH_FIELD_INSET);
 });

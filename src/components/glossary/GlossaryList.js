@@ -11,8 +11,9 @@ import { Text } from '../ui/Text';
 import { LetterRow, TermRow, calculateRowHeights } from './GlossaryRows';
 import { LetterIndex } from './LetterIndex';
 
-// In screen heights. Every mounted row can change on a keystroke, so the window is small.
-const WINDOW_SIZE = 3;
+// In screen heights. Every mounted row can change on a keystroke, so a search mounts fewer.
+const BROWSE_WINDOW_SIZE = 3;
+const SEARCH_WINDOW_SIZE = 2;
 const INITIAL_ROW_COUNT = 8;
 
 // Keying terms by index lets a keystroke update the mounted rows instead of replacing them.
@@ -65,7 +66,7 @@ export function GlossaryList({
         // Index 0 is the list header.
         stickyHeaderIndices={letterRows.map((row) => rows.indexOf(row) + 1)}
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={WINDOW_SIZE}
+        windowSize={hasLetters ? BROWSE_WINDOW_SIZE : SEARCH_WINDOW_SIZE}
         // Android's default detaches off-screen views, which would blur the search field.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
