@@ -41,6 +41,15 @@ it.each([
   expect(await storage.projects.get('project-1')).toMatchObject({ status: expectedStatus });
 });
 
+it('keeps the status buttons available at a fontScale of 2', async () => {
+  const storage = await renderDetail({}, { window: { fontScale: 2 } });
+  await pressButton('Change status');
+
+  await selectOption('Abandoned');
+
+  expect(await storage.projects.get('project-1')).toMatchObject({ status: 'abandoned' });
+});
+
 it('reports a failed status change inside the status dialog', async () => {
   const storage = await renderDetail();
   storage.failWrites(createDiskFullError());

@@ -162,3 +162,16 @@ it('shows a change made on Project Detail after going back', async () => {
   expect(listRowNames()).toEqual(['Log basket', 'Crème tray', 'Shelf box']);
   expect(screen.getByRole('group', { name: 'Soaking: 1' })).toBeOnTheScreen();
 });
+
+it('defers reloading the list until weaving mode is left', async () => {
+  const { adapters } = await renderApp({ projects: PROJECTS });
+  await openProject('Log basket');
+  await pressButton('Weaving mode');
+  const listSpy = jest.spyOn(adapters.storage.projects, 'list');
+
+  await pressButton('Start weaving');
+  expect(listSpy).not.toHaveBeenCalled();
+
+  await pressButton('Back');
+  expect(listSpy).toHaveBeenCalledTimes(1);
+});

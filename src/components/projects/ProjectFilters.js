@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { PROJECT_STATUSES } from '../../domain/projectStatus';
@@ -14,7 +14,7 @@ export function ProjectFilters({ filter, onChange, onFocusSearch }) {
     <>
       <DebouncedSearchField
         initialText={filter.searchText}
-        onSearch={(searchText) => onChange({ searchText })}
+        onSearch={(searchText) => startTransition(() => onChange({ searchText }))}
         onFocus={onFocusSearch}
       />
       <ChipGroup

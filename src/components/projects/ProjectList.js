@@ -7,7 +7,7 @@ import { useSettings } from '../../hooks/queries/useSettings';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../styles/metrics';
 import { contentColumnStyle } from '../layout/Screen';
-import { NEW_PROJECT_BUTTON_CLEARANCE } from './NewProjectButton';
+import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { ProjectRow } from './ProjectRow';
 
 // Each row draws a basket, so rows are mounted in small batches and only near the viewport.
@@ -69,7 +69,7 @@ function RowSeparator() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: NEW_PROJECT_BUTTON_CLEARANCE },
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   separator: { height: spacing.md },
 });

@@ -1,5 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { useAdapters } from '../../context/AdaptersContext';
 import { countProjectsByStatus, listProjects } from '../../services/projectService';
@@ -11,8 +12,15 @@ function flattenPages({ pages }) {
   return pages.flat();
 }
 
-// Both queries run only while their screen has focus, so that a write on another screen, such as
-// a counted round, does not reload every page.
+/**
+ * False under two or more pushed screens, where a write such as a counted round must not reload
+ * every page. Under one, the list stays current, because a back swipe reveals it.
+ */
+function useShouldRefreshList() {
+  const stack = useNavigation().getParent();
+  const subscribe = useCallback((listener) => stack.addListener('state', listener), [stack]);
+  return useSyncExternalStore(subscribe, () => stack.getState().index <= 1);
+}
 
 /** filter is { status, searchText }. data is the projects of the pages loaded so far. */
 export function useProjectList(filter) {
@@ -26,7 +34,7 @@ export function useProjectList(filter) {
       lastPage.length === PAGE_SIZE ? lastOffset + PAGE_SIZE : null,
     select: flattenPages,
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: useShouldRefreshList(),
   });
 }
 
@@ -35,6 +43,6 @@ export function useProjectCounts() {
   return useQuery({
     queryKey: cacheKeys.projectCounts,
     queryFn: () => countProjectsByStatus(adapters),
-    enabled: useIsFocused(),
+    enabled: useShouldRefreshList(),
   });
 }
