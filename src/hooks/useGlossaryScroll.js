@@ -1,36 +1,21 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
-
 import { useElementSize } from './useElementSize';
+import { useSearchScroll } from './useSearchScroll';
 
-/** Scroll positions of the glossary list, whose header starts with the summary panel. */
+/** Extends useSearchScroll with the positions of glossary rows, which start below the header. */
 export function useGlossaryScroll() {
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
-  const [listSize, measureList] = useElementSize();
+  const { scrollToOffset, ...searchScroll } = useSearchScroll();
   const [headerSize, measureHeader] = useElementSize();
-  const [summarySize, measureSummary] = useElementSize();
   const headerHeight = headerSize?.height ?? 0;
-  const summaryHeight = summarySize?.height ?? 0;
-
-  function scrollToOffset(offset) {
-    listRef.current.scrollToOffset({ offset, animated: false });
-  }
 
   return {
-    listRef,
-    measureList,
+    ...searchScroll,
     measureHeader,
-    measureSummary,
-    // However few rows match, the summary can stay scrolled away and the search field keeps still.
-    minContentHeight: (listSize?.height ?? 0) + summaryHeight,
     getItemLayout: (rows, index) => ({
       index,
       offset: headerHeight + rows[index].offset,
       length: rows[index].length,
     }),
     scrollToTop: () => scrollToOffset(0),
-    scrollToSearch: () => scrollToOffset(summaryHeight),
     scrollToRow: (row) => scrollToOffset(headerHeight + row.offset),
   };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useReducer } from 'react';
+import { useCallback, useDeferredValue, useMemo, useReducer } from 'react';
 
 import { EmptyGlossary } from '../components/glossary/EmptyGlossary';
 import { GlossaryHeader } from '../components/glossary/GlossaryHeader';
@@ -30,18 +30,21 @@ export function GlossaryScreen({ navigation }) {
 
 function FilteredGlossary({ navigation }) {
   const [filter, changeFilter] = useReducer(mergeFilter, DEFAULT_GLOSSARY_FILTER);
+  // Rows render in an interruptible pass, so a burst of typing skips the intermediate lists.
+  const listFilter = useDeferredValue(filter);
   const favourites = useFavourites();
   const scroll = useGlossaryScroll();
   const terms = useMemo(
-    () => filterGlossary(filter, favourites.termIds),
-    [filter, favourites.termIds],
+    () => filterGlossary(listFilter, favourites.termIds),
+    [listFilter, favourites.termIds],
   );
   const openTerm = useCallback(
     (termId) => navigation.navigate('TermDetail', { termId }),
     [navigation],
   );
   const title = formatCount(terms.length, 'term');
-  useAnnouncement(hasActiveFilter(filter) ? title : null);
+  const isFiltered = hasActiveFilter(listFilter);
+  useAnnouncement(isFiltered ? title : null);
 
   function startSearch() {
     scroll.scrollToSearch();
@@ -52,7 +55,7 @@ function FilteredGlossary({ navigation }) {
     <GlossaryList
       terms={terms}
       title={title}
-      hasLetters={!hasSearchQuery(filter)}
+      hasLetters={!hasSearchQuery(listFilter)}
       favouriteTermIds={favourites.termIds}
       scroll={scroll}
       onOpenTerm={openTerm}
@@ -60,6 +63,7 @@ function FilteredGlossary({ navigation }) {
         <GlossaryHeader
           filter={filter}
           favourites={favourites}
+          shouldShowParts={!isFiltered}
           onChangeFilter={changeFilter}
           onOpenTerm={openTerm}
           onFocusSearch={startSearch}
@@ -67,7 +71,7 @@ function FilteredGlossary({ navigation }) {
         />
       }
       emptyState={
-        <EmptyGlossary filter={filter} favourites={favourites} onChangeFilter={changeFilter} />
+        <EmptyGlossary filter={listFilter} favourites={favourites} onChangeFilter={changeFilter} />
       }
     />
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createDiskFullError } from '../fakes/errors';
 import { listGlossaryTerms, searchTerms } from '../helpers/glossary';
@@ -26,6 +27,27 @@ it('lists terms alphabetically under their letter', async () => {
 
   expect(screen.getByRole('heading', { name: 'B' })).toBeOnTheScreen();
   expect(listGlossaryTerms().slice(0, 3)).toEqual(['Back', 'Base', 'Base stick']);
+});
+
+it('shows the topic and the first sentence of the definition in a row', async () => {
+  await renderGlossary();
+
+  expect(screen.getByRole('button', { name: 'Back, Material' })).toHaveTextContent(
+    'Back Material The outside of a rod’s natural curve.',
+  );
+});
+
+it.each([
+  [568, 0],
+  [844, 7],
+])('with the keyboard up in a window %i high, shows %i category chips', async (height, count) => {
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  await renderApp({ window: { height } });
+
+  await openTab('Glossary');
+
+  expect(screen.queryAllByRole('radio')).toHaveLength(count);
+  Keyboard.isVisible.mockRestore();
 });
 
 it('replaces the drawing and letters with ranked results during a search', async () => {

@@ -93,6 +93,16 @@ it('has steps for every stage, weave, border and handle of a bench design', () =
   expect(TECHNIQUES.map(({ id }) => id)).toEqual(expect.arrayContaining(expectedIds));
 });
 
+it.each([
+  ['three-behind-one', 'in front of 3 and 4, behind 5 and out. Lay stake 4 down behind 5,'],
+  ['four-behind-one', 'in front of 3, 4 and 5, behind 6 and out. Lay stake 5 down behind 6,'],
+  ['four-behind-two', 'in front of 4, 5 and 6, behind 7 and out. Lay stake 5 down behind 6 and 7,'],
+  ['five-behind-two', 'of 4, 5, 6 and 7, behind 8 and out. Lay stake 6 down behind 7 and 8,'],
+  ['six-behind-two', 'of 4, 5, 6, 7 and 8, behind 9 and out. Lay stake 7 down behind 8 and 9,'],
+])('brings rod 1 and the next upright of %s out of the same space', (termId, expectedText) => {
+  expect(getTerm(termId).steps[2]).toContain(expectedText);
+});
+
 it('follows every length in millimetres with its length in inches', () => {
   expect(JSON.stringify(GLOSSARY_TERMS).match(/\d+ mm(?! \([^)]+ in\))/g)).toBeNull();
 });

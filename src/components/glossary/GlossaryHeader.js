@@ -1,6 +1,5 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { hasActiveFilter } from '../../domain/glossaryFilter';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { spacing } from '../../styles/metrics';
 import { BasketParts } from '../drawing/BasketParts';
@@ -18,6 +17,7 @@ const MIN_HEIGHT_FOR_CHIPS_WITH_KEYBOARD = 700;
 export function GlossaryHeader({
   filter,
   favourites,
+  shouldShowParts,
   onChangeFilter,
   onOpenTerm,
   onFocusSearch,
@@ -48,7 +48,7 @@ export function GlossaryHeader({
         />
       )}
       {/* Hidden, not unmounted: clearing the search would otherwise rebuild the drawing. */}
-      <Card style={[styles.parts, hasActiveFilter(filter) && styles.hidden]}>
+      <Card style={[styles.parts, !shouldShowParts && styles.hidden]}>
         <SquaredGrid />
         <Text preset="heading" role="heading">
           Parts of a basket

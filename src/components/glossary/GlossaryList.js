@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { FlatList, Keyboard, View, useWindowDimensions } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
@@ -13,12 +13,31 @@ import { LetterIndex } from './LetterIndex';
 
 // In screen heights. Every mounted row can change on a keystroke, so a search mounts fewer.
 const BROWSE_WINDOW_SIZE = 3;
-const SEARCH_WINDOW_SIZE = 2;
-const INITIAL_ROW_COUNT = 8;
+const SEARCH_WINDOW_SIZE = 1.5;
+const INITIAL_ROW_COUNT = 6;
 
 // Keying terms by index lets a keystroke update the mounted rows instead of replacing them.
 function getRowKey({ letter }, index) {
   return letter ?? String(index);
+}
+
+function useRowRenderer(favouriteTermIds, onOpenTerm) {
+  const setFavourite = useSetFavourite();
+  return useCallback(
+    ({ item: { letter, term, length } }) =>
+      letter ? (
+        <LetterRow letter={letter} height={length} />
+      ) : (
+        <TermRow
+          term={term}
+          height={length}
+          isFavourite={favouriteTermIds.includes(term.id)}
+          onOpen={onOpenTerm}
+          onSetFavourite={setFavourite}
+        />
+      ),
+    [favouriteTermIds, onOpenTerm, setFavourite],
+  );
 }
 
 /** scroll comes from useGlossaryScroll. hasLetters adds sticky letters and the jump index. */
@@ -34,7 +53,7 @@ export function GlossaryList({
 }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const setFavourite = useSetFavourite();
+  const renderRow = useRowRenderer(favouriteTermIds, onOpenTerm);
   const { listRef, measureList, measureHeader, minContentHeight, getItemLayout } = scroll;
   const rows = useMemo(
     () => buildGlossaryRows(terms, { hasLetters, ...calculateRowHeights(fontScale) }),
@@ -42,25 +61,14 @@ export function GlossaryList({
   );
   const letterRows = rows.filter(({ letter }) => letter);
 
-  function renderRow({ item: { letter, term, length } }) {
-    if (letter) return <LetterRow letter={letter} height={length} />;
-    return (
-      <TermRow
-        term={term}
-        height={length}
-        isFavourite={favouriteTermIds.includes(term.id)}
-        onOpen={onOpenTerm}
-        onSetFavourite={setFavourite}
-      />
-    );
-  }
-
   return (
     <>
       <FlatList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
+        // Without strictMode, FlatList wraps renderItem anew and re-renders every cell.
+        strictMode
         keyExtractor={getRowKey}
         getItemLayout={getItemLayout}
         // Index 0 is the list header.

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
-import { describeTermKind } from '../../domain/descriptions/glossary';
+import { describeTermKind, getFirstSentence } from '../../domain/descriptions/glossary';
 import { sizes, spacing } from '../../styles/metrics';
 import { textPresets } from '../../styles/typography';
 import { MAX_FONT_SCALE, Text } from '../ui/Text';
@@ -12,6 +12,7 @@ import { FavouriteStar } from './FavouriteStar';
 const TERM_LINE_COUNT = 3;
 const TERM_LINE_HEIGHT = 21;
 const VERTICAL_PADDING = spacing.lg;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Heights are calculated, not measured, so that a jump to an unmounted row lands exactly. */
 export function calculateRowHeights(fontScale) {
@@ -77,9 +78,9 @@ export const TermRow = memo(function TermRow({
             {term.term}
           </Text>
           <Text preset="captionStrong" color="primary" style={styles.line}>
-            {`   ${kind}\n`}
+            {`   ${kind.replace(/ /g, NO_BREAK_SPACE)}\n`}
           </Text>
-          {term.definition}
+          {getFirstSentence(term)}
         </Text>
       </Touchable>
     </PageRow>

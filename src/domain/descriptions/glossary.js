@@ -18,6 +18,10 @@ export function describeTermKind(term) {
   return term.steps ? `${label}, ${formatCount(term.steps.length, 'step')}` : label;
 }
 
+export function getFirstSentence({ definition }) {
+  return definition.slice(0, definition.indexOf('.') + 1);
+}
+
 /** For example "favourite tools under Borders". */
 function describeFilterScope({ category, topic, isFavouritesOnly }) {
   return [
@@ -35,7 +39,7 @@ function describeEmptySearch(filter) {
   if (matchCount === 0) {
     return {
       title: 'Nothing found',
-      message: `No term matches ‘${query}’. Try a shorter word or another spelling.`,
+      message: 'Try a shorter word or another spelling.',
       actionLabel: 'Show all terms',
       nextFilter: DEFAULT_GLOSSARY_FILTER,
     };
