@@ -1,19 +1,12 @@
 // Seven willows, ordered so that neighbours differ in lightness as well as hue.
 const ROD_TONES = {
   rod0: '#d9953f',
-  rod0Highlight: '#f0bd72',
   rod1: '#a8452b',
-  rod1Highlight: '#cc7050',
   rod2: '#8a9a47',
-  rod2Highlight: '#b3c072',
   rod3: '#56778a',
-  rod3Highlight: '#86a4b3',
   rod4: '#d9bc4f',
-  rod4Highlight: '#f0dd8e',
   rod5: '#855672',
-  rod5Highlight: '#ad7f99',
   rod6: '#cf9279',
-  rod6Highlight: '#ebbba5',
   cutFace: '#f7e9c4',
   pith: '#b98c52',
 };
@@ -21,10 +14,9 @@ const ROD_TONES = {
 export const DIAGRAM_COLORS = {
   light: {
     ...ROD_TONES,
+    highlight: 'rgba(255, 246, 222, 0.36)',
     stake: '#cdb485',
-    stakeHighlight: '#e6d4ac',
     neutral: '#e6d7b4',
-    neutralHighlight: '#f4ead0',
     neutralOutline: '#a08a62',
     ground: '#eadcba',
     groundOutline: '#b5a075',
@@ -40,10 +32,9 @@ export const DIAGRAM_COLORS = {
   },
   dark: {
     ...ROD_TONES,
+    highlight: 'rgba(255, 246, 222, 0.24)',
     stake: '#94805a',
-    stakeHighlight: '#b19c73',
     neutral: '#63523a',
-    neutralHighlight: '#78664a',
     neutralOutline: '#1c1610',
     ground: '#4a3c29',
     groundOutline: '#756344',

@@ -2,17 +2,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../ui/Text';
 
-/** Lays every caption out in one place, so that the height is the tallest's at any text size. */
+/**
+ * The current caption fills the row. The others follow it, clipped, so that the row keeps the
+ * height of the tallest at any text size and the buttons below it do not move.
+ */
 export function StepCaption({ steps, stepIndex }) {
   return (
-    <View style={styles.stack}>
-      {steps.map(({ caption }, index) => (
-        <Text
-          key={index}
-          preset="bodyStrong"
-          aria-hidden={index !== stepIndex}
-          style={[styles.caption, index !== stepIndex && styles.hidden]}
-        >
+    <View style={styles.row}>
+      {[steps[stepIndex], ...steps].map(({ caption }, index) => (
+        <Text key={index} preset="bodyStrong" aria-hidden={index > 0} style={styles.caption}>
           {caption}
         </Text>
       ))}
@@ -21,7 +19,6 @@ export function StepCaption({ steps, stepIndex }) {
 }
 
 const styles = StyleSheet.create({
-  stack: { flexDirection: 'row' },
-  caption: { width: '100%', marginRight: '-100%' },
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  row: { flexDirection: 'row', overflow: 'hidden' },
+  caption: { width: '100%', flexShrink: 0 },
 });

@@ -3,15 +3,18 @@ import { groupConsecutive } from './sequences';
 
 /*
  * A shape holds the props of one SVG path; its fill and stroke are keys of the diagram palette.
- * A piece is { layer, shapes }. Pieces are painted in ascending layer order.
+ * A piece is { layer, shapes }. Pieces are painted in ascending layer order. Pieces in one layer
+ * share paths, so two rods that cross must be in different layers.
  */
 
 const TONE_COUNT = 7;
 const BEZIER_HANDLE_RATIO = 0.35;
 const WORKING_OUTLINE_WIDTH = 1.8;
 const WORKING_DASHES = [4, 3];
-// Each coat of a piece overlaps its neighbour by more than the coat below, which hides the join.
+// A piece's colour extends beyond its outline, which hides the join with the next piece.
 const JOIN_OVERLAP = 0.5;
+// Paints the thicker outline of a working piece above the other pieces in its layer.
+const WORKING_LAYER_OFFSET = 0.01;
 export const OUTLINE_WIDTH = 0.9;
 
 export function getToneKey(toneIndex) {
@@ -55,24 +58,25 @@ export function formatCircle({ x, y }, radius) {
   return `M${left}A1 1 0 0 0 ${right}A1 1 0 0 0 ${left}Z`;
 }
 
+// Stroked with round joins, a tiny triangle is a disc. strokeLinecap would also round each join.
+function formatEndCap(point) {
+  return `M${formatPoint(point)}h.1v.1Z`;
+}
+
 function getOutline(tone, isWorking) {
   if (isWorking) return { stroke: 'working', width: WORKING_OUTLINE_WIDTH };
   return { stroke: tone === 'neutral' ? 'neutralOutline' : 'outline', width: OUTLINE_WIDTH };
 }
 
-function buildPieceShapes(runs, rodEnds, { tone, width }) {
-  const { isWorking } = runs[0].at(-1);
+function buildPiece(runs, rodEnds, { tone, width }) {
+  const { layer, isWorking } = runs[0].at(-1);
   const outline = getOutline(tone, isWorking);
   const formatRuns = (overlap, leftOffset = 0) =>
     runs
-      .map((run) =>
-        formatCurve(
-          run.map((point) => movePoint(point, 0, leftOffset)),
-          overlap,
-        ),
-      )
+      .map((run) => run.map((point) => movePoint(point, 0, leftOffset)))
+      .map((run) => formatCurve(run, overlap))
       .join('');
-  const endCaps = rodEnds.map((point) => formatCircle(point, (width + outline.width) / 2));
+  const endCaps = rodEnds.map(formatEndCap).join('');
   const surface = isWorking
     ? {
         d: formatRuns(0),
@@ -80,17 +84,19 @@ function buildPieceShapes(runs, rodEnds, { tone, width }) {
         strokeWidth: width * 0.26,
         strokeDasharray: WORKING_DASHES,
       }
-    : {
-        d: formatRuns(2 * JOIN_OVERLAP, width * 0.17),
-        stroke: `${tone}Highlight`,
-        strokeWidth: width * 0.3,
-      };
-  return [
-    { d: endCaps.join(''), fill: tone, stroke: outline.stroke, strokeWidth: outline.width },
-    { d: formatRuns(0), stroke: outline.stroke, strokeWidth: width + 2 * outline.width },
-    { d: formatRuns(JOIN_OVERLAP), stroke: tone, strokeWidth: width },
-    surface,
-  ].filter(({ d }) => d);
+    : { d: formatRuns(JOIN_OVERLAP, width * 0.17), stroke: 'highlight', strokeWidth: width * 0.3 };
+  return {
+    layer: isWorking ? layer + WORKING_LAYER_OFFSET : layer,
+    shapes: [
+      {
+        d: formatRuns(0) + endCaps,
+        stroke: outline.stroke,
+        strokeWidth: width + 2 * outline.width,
+      },
+      { d: formatRuns(JOIN_OVERLAP) + endCaps, stroke: tone, strokeWidth: width },
+      surface,
+    ],
+  };
 }
 
 /**
@@ -109,10 +115,7 @@ export function buildRodPieces(points, style) {
     const rodEnds = [curvePoints[0], curvePoints.at(-1)].filter((end) =>
       pieceRuns.flat().includes(end),
     );
-    return {
-      layer: pieceRuns[0].at(-1).layer,
-      shapes: buildPieceShapes(pieceRuns, rodEnds, style),
-    };
+    return buildPiece(pieceRuns, rodEnds, style);
   });
 }
 
@@ -120,10 +123,20 @@ export function buildStraightRod(start, end, { layer, ...style }) {
   return buildRodPieces([start, { ...end, layer }], style)[0];
 }
 
-export function flattenPieces(pieces) {
-  // Array.prototype.sort is not stable on every Hermes version, so the index breaks ties.
-  return pieces
-    .map((piece, index) => ({ ...piece, index }))
-    .sort((first, second) => first.layer - second.layer || first.index - second.index)
-    .flatMap(({ shapes }) => shapes);
+/**
+ * Returns shapes in paint order. Each path is a native view on a phone, so shapes with the same
+ * layer, index in their piece and style are merged into one.
+ */
+export function mergePieces(pieces) {
+  const batches = new Map();
+  for (const { layer, shapes } of pieces) {
+    shapes.forEach(({ d, ...style }, shapeIndex) => {
+      const key = JSON.stringify([layer, shapeIndex, style]);
+      if (!batches.has(key)) batches.set(key, { layer, shapeIndex, shape: { ...style, d: '' } });
+      batches.get(key).shape.d += d;
+    });
+  }
+  return [...batches.values()]
+    .sort((first, second) => first.layer - second.layer || first.shapeIndex - second.shapeIndex)
+    .map(({ shape }) => shape);
 }

@@ -16,6 +16,8 @@ import {
 const DEFAULT_STAKE_COUNT = 8;
 // Stacked rods are staggered in depth, or the top one would hide the rest from above.
 const BAND_STAGGER = 0.5;
+// In rod widths. Greater than 1, so that an outline separates the rods where the band slopes.
+const BAND_PITCH = 1.25;
 
 const KIND_DEFAULTS = {
   rodsPerSpace: 4,
@@ -93,7 +95,7 @@ function expandBand(trace, rodCount) {
     },
     nodes: trace.nodes.map((node) => ({
       ...node,
-      height: node.height + index,
+      height: node.height + index * BAND_PITCH,
       depth: node.depth + BAND_STAGGER * ((rodCount - 1) / 2 - index),
     })),
   }));

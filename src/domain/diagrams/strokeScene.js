@@ -3,7 +3,7 @@ import {
   addTangentAngles,
   buildRodPieces,
   buildStraightRod,
-  flattenPieces,
+  mergePieces,
   formatCircle,
   formatPoint,
   getToneKey,
@@ -63,7 +63,7 @@ function drawRod({ rod, end, isWorking }, points, rodWidth) {
 
 function drawView(backgroundPieces, drawnRods) {
   return {
-    shapes: flattenPieces([...backgroundPieces, ...drawnRods.flatMap(({ pieces }) => pieces)]),
+    shapes: mergePieces([...backgroundPieces, ...drawnRods.flatMap(({ pieces }) => pieces)]),
     labels: drawnRods.flatMap(({ labels }) => labels),
   };
 }
@@ -98,15 +98,18 @@ function drawSideView({ rods, uprights, stakes, getX, rodWidth, layout }) {
 
 function drawTopView({ rods, uprights, getX, rodWidth, layout }) {
   const getY = (depth) => layout.topOriginY + depth * layout.rodPitch;
-  const crossSections = uprights.flatMap(({ x, tone }) => [
-    {
-      d: formatCircle({ x, y: getY(0) }, rodWidth * 0.62),
-      fill: tone,
-      stroke: 'outline',
-      strokeWidth: OUTLINE_WIDTH,
-    },
-    { d: formatCircle({ x, y: getY(0) }, rodWidth * 0.16), fill: 'outline' },
-  ]);
+  const crossSections = uprights.map(({ x, tone }) => ({
+    layer: TOPMOST_LAYER,
+    shapes: [
+      {
+        d: formatCircle({ x, y: getY(0) }, rodWidth * 0.62),
+        fill: tone,
+        stroke: 'outline',
+        strokeWidth: OUTLINE_WIDTH,
+      },
+      { d: formatCircle({ x, y: getY(0) }, rodWidth * 0.16), fill: 'outline' },
+    ],
+  }));
   const projectNodes = (nodes) =>
     nodes
       .filter(({ topLayer }) => topLayer !== undefined)
@@ -117,7 +120,7 @@ function drawTopView({ rods, uprights, getX, rodWidth, layout }) {
         layer: node.topLayer,
       }));
   return drawView(
-    [{ layer: TOPMOST_LAYER, shapes: crossSections }],
+    crossSections,
     rods.flatMap((trace) => {
       const points = projectNodes(trace.nodes);
       return points.length > 0 ? drawRod(trace, points, rodWidth) : [];
@@ -125,9 +128,8 @@ function drawTopView({ rods, uprights, getX, rodWidth, layout }) {
   );
 }
 
-function listWorkingStakes({ rod, passes }) {
+function listWorkingStakes({ rod, passes, isFirstMove }) {
   const passedStakes = passes.filter(({ isWorking }) => isWorking).map(({ stake }) => stake);
-  const isFirstMove = passedStakes.length === passes.length && passes[0]?.side !== 'front';
   const isBeingBent = rod.origin === 'stake' && isFirstMove;
   return isBeingBent ? [rod.stake, ...passedStakes] : passedStakes;
 }
@@ -149,7 +151,7 @@ function drawAnnotations({ rods, stakes, getX, layout }) {
   return {
     shapes: [
       { d: guides.join(''), stroke: 'groundOutline', strokeWidth: 1, strokeDasharray: [2, 3] },
-      ...rings.map((d) => ({ d, fill: 'ring', stroke: 'ringOutline', strokeWidth: 1.2 })),
+      { d: rings.join(''), fill: 'ring', stroke: 'ringOutline', strokeWidth: 1.2 },
     ],
     labels: [
       ...stakes.map((stake) => ({

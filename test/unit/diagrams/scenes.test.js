@@ -12,13 +12,14 @@ import { DIAGRAM_COLORS } from '../../../src/styles/diagramColors';
 
 const BORDER_TERM_IDS = BORDERS.map(({ termId }) => termId);
 const STROKE_TERM_IDS = [...techniques.map(({ termIds }) => termIds[0]), ...BORDER_TERM_IDS];
+const MAX_PATH_COUNT = 110;
 
 // react-native-svg throws on a phone if a path contains NaN.
 function listInvalidShapes({ shapes }) {
   const hasColor = (key) => !key || (key in DIAGRAM_COLORS.light && key in DIAGRAM_COLORS.dark);
   return shapes.filter(
     ({ d, fill, stroke }) =>
-      !/^M[\d\s.ACHLMQVZhlq-]+$/.test(d) || !hasColor(fill) || !hasColor(stroke),
+      !/^M[\d\s.ACHLMQVZhlqv-]+$/.test(d) || !hasColor(fill) || !hasColor(stroke),
   );
 }
 
@@ -39,12 +40,15 @@ it('refers only to terms in the glossary', () => {
   expect(termIds.filter((termId) => !glossaryIds.includes(termId))).toEqual([]);
 });
 
-it.each(STROKE_TERM_IDS)('builds valid shapes for every step of %s', (termId) => {
+it.each(STROKE_TERM_IDS)('builds valid shapes within MAX_PATH_COUNT for %s', (termId) => {
   const model = buildStrokeModel(findTechnique(termId));
   const layout = calculateStrokeLayout(model);
   const scenes = model.steps.map((_, stepIndex) => buildStrokeScene(model, layout, stepIndex));
 
   expect(scenes.flatMap(listInvalidShapes)).toEqual([]);
+  expect(Math.max(...scenes.map(({ shapes }) => shapes.length))).toBeLessThanOrEqual(
+    MAX_PATH_COUNT,
+  );
 });
 
 it.each(STROKE_TERM_IDS)('draws each pass of %s on the side that its caption names', (termId) => {

@@ -3,7 +3,7 @@ import {
   addTangentAngles,
   buildRodPieces,
   buildStraightRod,
-  flattenPieces,
+  mergePieces,
   movePoint,
 } from '../rodShapes';
 import { listIntegers } from '../sequences';
@@ -66,11 +66,11 @@ function buildBasketWall() {
   const borderStrokes = listIntegers(0, 13).flatMap((index) => {
     const x = 44 + index * 18;
     const points = [
-      [x, RIM_Y + 6],
+      [x, RIM_Y + 7],
       [x + 18, RIM_Y, LAYERS.border],
-      [x + 36, RIM_Y - 5, LAYERS.border],
+      [x + 36, RIM_Y - 6.5, LAYERS.border],
     ];
-    return buildRodPieces(points.map(toPoint), { tone: 'stake', width: 6 });
+    return buildRodPieces(points.map(toPoint), { tone: 'stake', width: 5.2 });
   });
   const siding = buildWovenGround({
     stakeXs: STAKE_XS,
@@ -85,7 +85,7 @@ export function buildBowHandleScene() {
   const archPoints = listArchPoints();
   return buildFigureScene({
     height: 296,
-    shapes: flattenPieces([
+    shapes: mergePieces([
       ...buildBasketWall(),
       ...buildBow(archPoints),
       ...listIntegers(0, WRAP.rodCount).flatMap((rodIndex) =>

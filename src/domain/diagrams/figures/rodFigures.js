@@ -12,7 +12,7 @@ export function buildRodScene() {
         fill: 'rod0',
         ...OUTLINE,
       },
-      { d: 'M29 113C102 47 220 40 300 91C215 43 104 50 31 116Z', fill: 'rod0Highlight' },
+      { d: 'M29 113C102 47 220 40 300 91C215 43 104 50 31 116Z', fill: 'highlight' },
       {
         d: 'M70 90l7-4M108 74l8-3M146 61l7-1M204 61l7 1M244 67l5 1',
         stroke: 'outline',
@@ -35,10 +35,10 @@ export function buildSlypeScene() {
     height: 220,
     shapes: [
       { d: 'M345 55L170 52C130 66 80 74 28 80L345 78Z', fill: 'rod0', ...OUTLINE },
-      { d: 'M345 59L166 57L152 62L345 64Z', fill: 'rod0Highlight' },
+      { d: 'M345 59L166 57L152 62L345 64Z', fill: 'highlight' },
       { d: 'M170 52C130 71 80 77 28 80C80 71 130 60 170 52Z', fill: 'cutFace', ...OUTLINE },
       { d: 'M345 149L130 146Q62 147 28 160Q62 173 130 174L345 172Z', fill: 'rod0', ...OUTLINE },
-      { d: 'M345 153L168 151L176 156L345 158Z', fill: 'rod0Highlight' },
+      { d: 'M345 153L168 151L176 156L345 158Z', fill: 'highlight' },
       { d: 'M28 160C70 144 170 144 170 160C170 176 70 176 28 160Z', fill: 'cutFace', ...OUTLINE },
       { d: 'M84 160Q108 154 132 160Q108 166 84 160Z', fill: 'pith' },
     ],

@@ -1,7 +1,7 @@
-import { buildRodPieces, buildStraightRod, flattenPieces, OUTLINE_WIDTH } from '../rodShapes';
+import { buildRodPieces, buildStraightRod, mergePieces, OUTLINE_WIDTH } from '../rodShapes';
 import { buildFigureScene, toPoint } from './callouts';
 
-const LAYERS = { behindHoop: -1, hoop: 0, trappedTail: 1, stake: 2, acrossStake: 3 };
+const LAYERS = { behindHoop: -1, hoop: 0, trappedTail: 1, stake: 2, shoulder: 3, acrossStake: 4 };
 const STAKE_XS = [76, 152, 228];
 const HOOP_Y = 150;
 
@@ -28,11 +28,11 @@ function buildScallom(stakeX, index) {
       stroke: 'outline',
       strokeWidth: OUTLINE_WIDTH,
     },
-    { d: `M${stakeX - 4.5} 0V92l4 14V0Z`, fill: `${tone}Highlight` },
+    { d: `M${stakeX - 4.5} 0V92l4 14V0Z`, fill: 'highlight' },
   ];
   return [
     ...buildRodPieces(tailPoints, { tone, width: 6 }),
-    { layer: LAYERS.stake, shapes: stakeShapes },
+    { layer: LAYERS.shoulder, shapes: stakeShapes },
   ];
 }
 
@@ -44,7 +44,7 @@ export function buildScallomScene() {
   );
   return buildFigureScene({
     height: 222,
-    shapes: flattenPieces([hoop, ...STAKE_XS.flatMap(buildScallom)]),
+    shapes: mergePieces([hoop, ...STAKE_XS.flatMap(buildScallom)]),
     callouts: [
       { text: 'stake', at: [32, 36], target: [72, 66] },
       { text: 'thinned tail', at: [288, 88], target: [280, 136] },

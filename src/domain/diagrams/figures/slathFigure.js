@@ -1,4 +1,4 @@
-import { buildRodPieces, buildStraightRod, flattenPieces } from '../rodShapes';
+import { buildRodPieces, buildStraightRod, mergePieces } from '../rodShapes';
 import { listIntegers } from '../sequences';
 import { buildFigureScene } from './callouts';
 
@@ -62,7 +62,7 @@ function buildWeaver(weaverIndex, tone) {
 export function buildSlathScene() {
   return buildFigureScene({
     height: 270,
-    shapes: flattenPieces([
+    shapes: mergePieces([
       ...buildSticks(0, { tone: 'stake', layer: LAYERS.threaded }),
       ...buildSticks(-1, { tone: 'rod0', layer: LAYERS.split }),
       ...buildWeaver(0, 'rod1'),

@@ -60,9 +60,8 @@ function getEndPhase(rod, passes) {
   return stake - rod.stake + (side === 'front' ? INSIDE_END_OFFSET : OUTSIDE_END_OFFSET);
 }
 
-export function buildPlaitNodes({ rod, passes, end, isWorking }) {
+export function buildPlaitNodes({ rod, passes, end, isWorking, isFirstMove }) {
   const isSpare = rod.origin === 'butt';
-  const isFirstMove = isWorking && passes.length === (isSpare ? 1 : 0);
   const startPhase = isSpare ? SPARE_START_PHASE : JOIN_PHASE;
   const endPhase = getEndPhase(rod, passes);
   const earlierPasses = passes.filter((pass) => !pass.isWorking);

@@ -65,9 +65,10 @@ export function traceRods(steps, stepIndex) {
   steps.slice(0, stepIndex + 1).forEach((step, index) => {
     for (const move of step.moves) {
       const isWorking = move.isWorking && index === stepIndex;
+      const isFirstMove = isWorking && !tracesByRodId.has(move.rod.id);
       const earlierPasses = tracesByRodId.get(move.rod.id)?.passes ?? [];
       const passes = [...earlierPasses, ...move.passes.map((pass) => ({ ...pass, isWorking }))];
-      tracesByRodId.set(move.rod.id, { ...move, passes, isWorking });
+      tracesByRodId.set(move.rod.id, { ...move, passes, isWorking, isFirstMove });
     }
   });
   return [...tracesByRodId.values()];
