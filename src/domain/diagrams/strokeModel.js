@@ -1,8 +1,9 @@
 import { buildPlaitNodes, PLAIT_RODS_PER_SPACE } from './geometry/plaitNodes';
+import { buildScallopNodes } from './geometry/scallopNodes';
 import { buildFrenchNodes, buildLevelNodes, buildTracNodes } from './geometry/stackedNodes';
 import { buildRodBorderNodes, buildTwistedNodes } from './geometry/twistedNodes';
 import { listIntegers } from './sequences';
-import { buildRodBorderSteps, buildTracSteps } from './steps/borderSteps';
+import { buildRodBorderSteps, buildScallopSteps, buildTracSteps } from './steps/borderSteps';
 import { traceRods } from './steps/moves';
 import { buildPlaitSteps } from './steps/plaitSteps';
 import {
@@ -44,6 +45,7 @@ const KINDS = {
     countVisibleStakes: () => 9,
   },
   trac: { buildSteps: buildTracSteps, buildNodes: buildTracNodes, isBorder: true },
+  scallop: { buildSteps: buildScallopSteps, buildNodes: buildScallopNodes, isBorder: true },
   rod: {
     buildSteps: buildRodBorderSteps,
     buildNodes: buildRodBorderNodes,

@@ -13,7 +13,7 @@ import {
 import { createStakeRod } from './steps/borderSteps';
 import { SCENE_WIDTH } from './strokeLayout';
 import { listVisibleStakes, locateRods } from './strokeModel';
-import { buildWovenGround } from './wovenGround';
+import { buildSolidGround, buildWovenGround } from './groundShapes';
 
 const GROUND_ROW_COUNT = 4;
 const TOPMOST_LAYER = 100;
@@ -68,7 +68,7 @@ function drawView(backgroundPieces, drawnRods) {
   };
 }
 
-function drawSideView({ rods, uprights, stakes, getX, rodWidth, layout }) {
+function drawSideView({ rods, uprights, stakes, getX, rodWidth, layout }, { hasSolidBase }) {
   const getY = (height) => layout.sideOriginY - height * layout.rodPitch;
   const uprightPieces = uprights.map(({ x, tone }) =>
     buildStraightRod(
@@ -77,7 +77,8 @@ function drawSideView({ rods, uprights, stakes, getX, rodWidth, layout }) {
       { layer: SIDE_LAYERS.stake, tone, width: rodWidth },
     ),
   );
-  const ground = buildWovenGround({
+  const buildGround = hasSolidBase ? buildSolidGround : buildWovenGround;
+  const ground = buildGround({
     stakeXs: [stakes[0] - 1, ...stakes, stakes.at(-1) + 1].map(getX),
     topY: getY(0),
     rowCount: GROUND_ROW_COUNT,
@@ -123,7 +124,9 @@ function drawTopView({ rods, uprights, getX, rodWidth, layout }) {
     crossSections,
     rods.flatMap((trace) => {
       const points = projectNodes(trace.nodes);
-      return points.length > 0 ? drawRod(trace, points, rodWidth) : [];
+      // A tip that this view omits gets no arrow.
+      const isWorking = trace.isWorking && trace.nodes.at(-1).topLayer !== undefined;
+      return points.length > 0 ? drawRod({ ...trace, isWorking }, points, rodWidth) : [];
     }),
   );
 }
@@ -181,7 +184,7 @@ export function buildStrokeScene(model, layout, stepIndex) {
     }));
 
   const frame = { rods, uprights, stakes, getX, layout, rodWidth: layout.rodPitch - OUTLINE_WIDTH };
-  const parts = [drawAnnotations(frame), drawSideView(frame), drawTopView(frame)];
+  const parts = [drawAnnotations(frame), drawSideView(frame, model.technique), drawTopView(frame)];
   return {
     width: SCENE_WIDTH,
     height: layout.height,

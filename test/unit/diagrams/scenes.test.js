@@ -9,9 +9,8 @@ import { calculateStrokeLayout } from '../../../src/domain/diagrams/strokeLayout
 import { buildStrokeModel, locateRods } from '../../../src/domain/diagrams/strokeModel';
 import { buildStrokeScene } from '../../../src/domain/diagrams/strokeScene';
 import { DIAGRAM_COLORS } from '../../../src/styles/diagramColors';
+import { STROKE_TERM_IDS } from '../../helpers/strokeTermIds';
 
-const BORDER_TERM_IDS = BORDERS.map(({ termId }) => termId);
-const STROKE_TERM_IDS = [...techniques.map(({ termIds }) => termIds[0]), ...BORDER_TERM_IDS];
 const MAX_PATH_COUNT = 110;
 
 // react-native-svg throws on a phone if a path contains NaN.
@@ -24,7 +23,7 @@ function listInvalidShapes({ shapes }) {
 }
 
 it('has a diagram for every library structure and every border', () => {
-  const termIds = [...STRUCTURES.map(({ id }) => id), ...BORDER_TERM_IDS];
+  const termIds = [...STRUCTURES.map(({ id }) => id), ...BORDERS.map(({ termId }) => termId)];
 
   expect(termIds.filter((termId) => !hasDiagram(termId))).toEqual([]);
 });

@@ -30,6 +30,10 @@ it.each([
   ['chasing', { A: 'b2 f3 b4 f5 b6', B: 'b1 f2 b3 f4 b5' }],
   ['english-randing', { A: 'b1 f2 b3 f4 b5 f6 b7 f8 b9', B: 'b2 f3 b4 f5 b6 f7 b8 f9 b10' }],
   ['french-randing', { A: 'b4 f5 b6 f7 b8', B: 'b3 f4 b5 f6 b7', butt5: 'b5 f6 b7' }],
+  ['mock-wale', { A: 'b4 f5 b6 f7 f8 b9', B: 'b3 f4 b5 f6 f7 b8' }],
+  ['herringbone', { A: 'b4 f5 f6 b7 b8 f9 f10 b11 b12', butt8: 'b8 f9 f10 b11 b12' }],
+  ['foot-border', { 1: 'f2 b3', 2: 'f3 b4' }],
+  ['scallop-border', { 1: 'f2', 2: 'f3' }],
   ['trac-border', { 1: 'b2 f3 b4', 2: 'b3 f4 b5' }],
   ['three-behind-one', { 1: 'b2 f3 f4 b5', 4: 'b5 f6 f7 b8', 7: 'b8' }],
   ['four-behind-one', { 1: 'b2 f3 f4 f5 b6', 5: 'b6 f7 f8 f9 b10', 9: 'b10' }],
@@ -70,6 +74,16 @@ it('reverses the twist in the second round of chain pairing', () => {
     'Take the left-hand rod, C, under D: in front of 2, behind 3 and out.',
   ]);
 });
+
+it.each([
+  ['french-randing', 'lifting A and B to start the last ones beneath them, behind 6 and 5.'],
+  ['herringbone', 'A, B, C and D to start the last ones beneath them, behind 8, 7, 6 and 5.'],
+])(
+  'closes the first round of %s with one rod for each stake of a stroke',
+  (termId, expectedText) => {
+    expect(listCaptions(termId)[4]).toContain(expectedText);
+  },
+);
 
 it('starts the repeat of a rod border with the right-hand rod of the first pair', () => {
   const { caption } = buildModel('six-behind-two').steps.find(({ isRepeat }) => isRepeat);

@@ -7,7 +7,7 @@ import {
   movePoint,
 } from '../rodShapes';
 import { listIntegers } from '../sequences';
-import { buildWovenGround } from '../wovenGround';
+import { buildWovenGround } from '../groundShapes';
 import { buildFigureScene, toPoint } from './callouts';
 
 const LAYERS = { behindBow: -1, bow: 0, siding: 1, frontOfBow: 2, border: 4, frontOfBorder: 5 };

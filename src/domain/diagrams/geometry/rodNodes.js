@@ -64,6 +64,7 @@ function buildStartNodes(rod, firstNode, bendHeight) {
       position: rod.stake + BEND_SPAN,
       height: bendHeight,
       depth: firstNode.depth * BEND_SPAN,
+      sideLayer: SIDE_LAYERS.stake,
     },
   ];
 }

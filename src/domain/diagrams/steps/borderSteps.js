@@ -8,7 +8,7 @@ import {
   listStrokePasses,
 } from './moves';
 
-const TRAC_STEP_COUNT = 4;
+const SINGLE_STAKE_STEP_COUNT = 4;
 const ROD_BORDER_REPEAT_COUNT = 2;
 
 export function createStakeRod(stake) {
@@ -16,17 +16,31 @@ export function createStakeRod(stake) {
   return { id: label, label, toneIndex: stake - 1, origin: 'stake', stake, rowIndex: stake };
 }
 
+// In a trac or a scallop, one step takes one stake to its end.
+function buildSingleStakeSteps(buildStroke) {
+  return listIntegers(1, SINGLE_STAKE_STEP_COUNT).map((stake) => {
+    const { caption, passes } = buildStroke(stake);
+    const createStep = stake === 1 ? createStartStep : createRepeatStep;
+    return createStep(caption, [createMove(createStakeRod(stake), passes, 'inside')]);
+  });
+}
+
 export function buildTracSteps({ frontCount, behindCount }) {
-  return listIntegers(1, TRAC_STEP_COUNT).map((stake) => {
+  return buildSingleStakeSteps((stake) => {
     const passes = [
       ...listPasses('behind', stake + 1, behindCount),
       ...listStrokePasses(stake + 1 + behindCount, { frontCount, behindCount: 1 }),
     ];
-    const createStep = stake === 1 ? createStartStep : createRepeatStep;
-    return createStep(
-      `Bend stake ${stake} down ${describePasses(passes.slice(0, -1))}, and leave its end inside, behind ${passes.at(-1).stake}.`,
-      [createMove(createStakeRod(stake), passes, 'inside')],
-    );
+    const caption = `Bend stake ${stake} down ${describePasses(passes.slice(0, -1))}, and leave its end inside, behind ${passes.at(-1).stake}.`;
+    return { caption, passes };
+  });
+}
+
+export function buildScallopSteps({ frontCount }) {
+  return buildSingleStakeSteps((stake) => {
+    const passes = listPasses('front', stake + 1, frontCount);
+    const caption = `Arch stake ${stake} ${describePasses(passes)}, and push its end into the weaving just before ${passes.at(-1).stake + 1}.`;
+    return { caption, passes };
   });
 }
 

@@ -12,7 +12,8 @@ const REPEAT_COUNT = 3;
 
 // A spare stands in for a stake to the left of stake 1, so its stake number is zero or negative.
 function createPlaitRod(stake) {
-  return { ...createStakeRod(stake), label: null, origin: stake > 0 ? 'stake' : 'butt' };
+  const rod = { ...createStakeRod(stake), label: null };
+  return stake > 0 ? rod : { ...rod, origin: 'butt', toneIndex: undefined };
 }
 
 function createOutwardMove(rodNumber, stake) {

@@ -16,6 +16,8 @@ const LAST_STROKE_STAKE = 7;
 const SECOND_ROUND_STAKE = 2;
 const OFF_SCREEN_STAKE = 10;
 const FRENCH_ROD_COUNT = 4;
+// Enough unlabelled rods to reach the right edge in the second round.
+const FRENCH_TRAILING_ROD_COUNT = 6;
 const ENGLISH_ROD_COUNT = 3;
 const CHASING_STROKE_COUNT = 2;
 
@@ -179,10 +181,15 @@ function buildFrenchClosingStep(technique, noun) {
     const rod = { id: `butt${buttStake}`, origin: 'butt', rowIndex: FRENCH_ROD_COUNT - buttStake };
     return createLayInMove(rod, buttStake, technique);
   };
-  const lastStakes = [FRENCH_ROD_COUNT + 2, FRENCH_ROD_COUNT + 1];
-  const otherStakes = [0, -1, ...listIntegers(lastStakes[0] + 1, OFF_SCREEN_STAKE - lastStakes[0])];
+  const span = getStrokeSpan(technique);
+  const lastStakes = listIntegers(FRENCH_ROD_COUNT + 1, span).reverse();
+  const otherStakes = [
+    ...listIntegers(1 - span, span),
+    ...listIntegers(lastStakes[0] + 1, FRENCH_TRAILING_ROD_COUNT),
+  ];
+  const liftedLabels = formatList([...ROD_LABELS.slice(0, span)]);
   return createStartStep(
-    `Give every stake a ${noun}, lifting A and B to start the last two beneath them, behind ${formatList(lastStakes)}.`,
+    `Give every stake a ${noun}, lifting ${liftedLabels} to start the last ones beneath them, behind ${formatList(lastStakes)}.`,
     [
       ...otherStakes.map(createOtherMove).map(({ rod, passes }) => createImpliedMove(rod, passes)),
       ...lastStakes.map(createOtherMove),
@@ -192,6 +199,7 @@ function buildFrenchClosingStep(technique, noun) {
 
 export function buildFrenchSteps(technique) {
   const noun = technique.rodCount === 1 ? 'rod' : 'pair';
+  const secondStroke = technique.secondStroke ?? technique;
   const layInMoves = listIntegers(0, FRENCH_ROD_COUNT).map((index) =>
     createLayInMove(createWeaver(index, { rowIndex: index }), FRENCH_ROD_COUNT - index, technique),
   );
@@ -207,7 +215,7 @@ export function buildFrenchSteps(technique) {
         `${opening} ${noun} ${rod.label}`,
         rod,
         passes.at(-1).stake + 1,
-        technique,
+        secondStroke,
       );
     }),
   ];

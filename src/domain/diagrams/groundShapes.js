@@ -1,6 +1,8 @@
 import { formatPoint, OUTLINE_WIDTH } from './rodShapes';
 import { listIntegers } from './sequences';
 
+const GROUND_STYLE = { fill: 'ground', stroke: 'groundOutline', strokeWidth: OUTLINE_WIDTH };
+
 /** Draws rows of finished randing as one pale path: a lens in front of every second stake. */
 export function buildWovenGround({ stakeXs, topY, rowCount, rowHeight, phase = 0 }) {
   const halfLength = (stakeXs[1] - stakeXs[0]) * 0.92;
@@ -18,10 +20,11 @@ export function buildWovenGround({ stakeXs, topY, rowCount, rowHeight, phase = 0
         return `M${left}Q${above} ${right}Q${below} ${left}Z`;
       });
   });
-  return {
-    d: lenses.join(''),
-    fill: 'ground',
-    stroke: 'groundOutline',
-    strokeWidth: OUTLINE_WIDTH,
-  };
+  return { d: lenses.join(''), ...GROUND_STYLE };
+}
+
+/** Draws the edge of a solid base, in the area that buildWovenGround would fill. */
+export function buildSolidGround({ stakeXs, topY, rowCount, rowHeight }) {
+  const [leftX, rightX] = [stakeXs[0], stakeXs.at(-1)];
+  return { d: `M${leftX} ${topY}H${rightX}v${rowCount * rowHeight}H${leftX}Z`, ...GROUND_STYLE };
 }
