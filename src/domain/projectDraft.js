@@ -7,9 +7,17 @@ export function createProjectDraft({ project, design, isNotesOnly = false }) {
   return { projectId: id, isNotesOnly, initialFields: fields, fields };
 }
 
-export function hasUnsavedChanges({ initialFields, fields }) {
-  return (
-    ['name', 'notes', 'status'].some((field) => fields[field] !== initialFields[field]) ||
-    !areDesignsEqual(fields.design, initialFields.design)
+/** An edit stores only these, because a restored draft can be older than its project. */
+export function pickChangedFields({ initialFields, fields }) {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([field, value]) =>
+      field === 'design'
+        ? !areDesignsEqual(value, initialFields.design)
+        : value !== initialFields[field],
+    ),
   );
+}
+
+export function hasUnsavedChanges(draft) {
+  return Object.keys(pickChangedFields(draft)).length > 0;
 }

@@ -1,21 +1,22 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { applyDesignChange } from '../domain/design';
 import { validateProjectName } from '../domain/project';
+import { pickChangedFields } from '../domain/projectDraft';
 import { createProject, editProject } from '../services/projectService';
-import { useProjectMutation } from './queries/useProjectMutation';
+import { useOneTimeProjectMutation } from './queries/useProjectMutation';
 
-function saveProject(adapters, { projectId, fields }) {
-  return projectId ? editProject(adapters, projectId, fields) : createProject(adapters, fields);
+function saveProject(adapters, draft) {
+  return draft.projectId
+    ? editProject(adapters, draft.projectId, pickChangedFields(draft))
+    : createProject(adapters, draft.fields);
 }
 
 /** Fields, validation and saving of the project form. onChange must be a stable function. */
 export function useProjectForm({ draft, onChange, onInvalidName, onSaved }) {
   const [fields, setFields] = useState(draft.fields);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const mutation = useProjectMutation(saveProject, { isErrorInline: true });
-  // A second tap can arrive before mutation.isPending has rendered.
-  const isSaveStarted = useRef(false);
+  const mutation = useOneTimeProjectMutation(saveProject, { isErrorInline: true });
   const nameError = validateProjectName(fields.name);
 
   useEffect(() => {
@@ -37,21 +38,8 @@ export function useProjectForm({ draft, onChange, onInvalidName, onSaved }) {
 
   function submitForm() {
     setHasSubmitted(true);
-    if (nameError) {
-      onInvalidName();
-      return;
-    }
-    if (isSaveStarted.current) return;
-    isSaveStarted.current = true;
-    mutation.mutate(
-      { projectId: draft.projectId, fields },
-      {
-        onSuccess: onSaved,
-        onError: () => {
-          isSaveStarted.current = false;
-        },
-      },
-    );
+    if (nameError) onInvalidName();
+    else mutation.mutate({ ...draft, fields }, { onSuccess: onSaved });
   }
 
   return {

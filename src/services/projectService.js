@@ -117,6 +117,8 @@ export async function deleteProject(adapters, projectId) {
   const fileUris = await adapters.storage.runTransaction(async (transaction) => {
     const photos = await transaction.photos.list({ projectId });
     await transaction.projects.delete(projectId);
+    const draft = await transaction.projectDraft.get();
+    if (draft?.projectId === projectId) await transaction.projectDraft.delete();
     for (const { fileUri } of photos) {
       await transaction.pendingFileDeletions.put({ fileUri });
     }

@@ -177,3 +177,37 @@ it('reports a draft that could not be stored', async () => {
 
   expect(screen.getByText(/^No draft could be kept/)).toBeOnTheScreen();
 });
+
+async function createUndeletedDraft() {
+  const { adapters } = await renderApp({ projects: [buildProject()] });
+  await openProject('Log basket');
+  await pressButton('Add notes');
+  await changeText('Notes', 'For Ann');
+  await advanceTime(DRAFT_DELAY_MS);
+  adapters.storage.failWrites();
+  await discardChanges();
+  adapters.storage.clearFailures();
+  return adapters;
+}
+
+it('keeps a status that changed after the restored draft was stored', async () => {
+  const adapters = await createUndeletedDraft();
+  await pressButton('Start soaking');
+  await restartApp(adapters);
+
+  await pressButton('Save');
+
+  expect(await adapters.storage.projects.list()).toMatchObject([
+    { notes: 'For Ann', status: 'soaking' },
+  ]);
+});
+
+it('restores no draft of a deleted project', async () => {
+  const adapters = await createUndeletedDraft();
+  await pressButton('Delete project');
+  await pressButton('Delete');
+
+  await restartApp(adapters);
+
+  expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen();
+});

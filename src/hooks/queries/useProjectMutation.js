@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { useAdapters } from '../../context/AdaptersContext';
 import { useShowWriteError } from '../../context/ToastContext';
@@ -21,4 +22,24 @@ export function useProjectMutation(write, { isErrorInline = false } = {}) {
     },
     onError: isErrorInline ? undefined : showWriteError,
   });
+}
+
+/** As useProjectMutation, for a write that must not repeat: mutate runs again only after a failure. */
+export function useOneTimeProjectMutation(write, options) {
+  const mutation = useProjectMutation(write, options);
+  // A second tap can arrive before mutation.isPending has rendered.
+  const hasStarted = useRef(false);
+
+  function mutateOnce(variables, { onSuccess }) {
+    if (hasStarted.current) return;
+    hasStarted.current = true;
+    mutation.mutate(variables, {
+      onSuccess,
+      onError: () => {
+        hasStarted.current = false;
+      },
+    });
+  }
+
+  return { ...mutation, mutate: mutateOnce };
 }

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useShowToast } from '../../../context/ToastContext';
-import { useProjectMutation } from '../../../hooks/queries/useProjectMutation';
+import { useOneTimeProjectMutation } from '../../../hooks/queries/useProjectMutation';
 import { duplicateProject } from '../../../services/projectService';
 import { Button } from '../../ui/Button';
 
 export function MakeAnotherButton({ projectId, variant }) {
   const navigation = useNavigation();
   const showToast = useShowToast();
-  const mutation = useProjectMutation(duplicateProject);
+  const mutation = useOneTimeProjectMutation(duplicateProject);
 
   function openCopy(copy) {
     navigation.replace('ProjectDetail', { projectId: copy.id });
