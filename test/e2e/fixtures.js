@@ -1,5 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/ui/doubleTapGuard';
+
 /** Fails any test during which the page logs an error or throws. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
@@ -15,6 +17,11 @@ export { expect };
 
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
+}
+
+/** For a button that has just replaced the previous one, where a quick click is a double tap. */
+export function pressSlowly(page, name) {
+  return getButton(page, name).click({ delay: DOUBLE_TAP_INTERVAL_MS });
 }
 
 export function getField(page, name) {

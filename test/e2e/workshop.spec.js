@@ -1,4 +1,4 @@
-import { expect, getButton, getField, openTab, test } from './fixtures';
+import { expect, getButton, getField, openTab, pressSlowly, test } from './fixtures';
 
 test.use({ timezoneId: 'Europe/London' });
 
@@ -31,13 +31,14 @@ async function planAndSoak(page) {
 }
 
 async function countRounds(page, roundCount) {
-  for (let index = 0; index < roundCount; index += 1) await getButton(page, 'Round done').click();
+  await pressSlowly(page, 'Round done');
+  for (let index = 1; index < roundCount; index += 1) await getButton(page, 'Round done').click();
   await expect(page.getByLabel(`Rounds woven: ${roundCount} of ${roundCount}`)).toBeVisible();
 }
 
 async function weaveEveryStage(page) {
   for (const name of ['Weaving mode', 'Start weaving', 'Base done', 'Stakes done']) {
-    await getButton(page, name).click();
+    await pressSlowly(page, name);
   }
   await countRounds(page, 4);
   await getButton(page, 'Next stage: siding').click();
@@ -50,7 +51,7 @@ async function weaveEveryStage(page) {
     'Finish the basket',
     'Back to the project',
   ]) {
-    await getButton(page, name).click();
+    await pressSlowly(page, name);
   }
 }
 
@@ -78,8 +79,8 @@ test('keeps the counter in the viewport at 320 × 568', async ({ page }) => {
   await createProject(page);
 
   await getButton(page, 'Weaving mode').click();
-  await getButton(page, 'Start weaving').click();
-  await getButton(page, 'Base done').click();
+  await pressSlowly(page, 'Start weaving');
+  await pressSlowly(page, 'Base done');
   await openTab(page, 'Siding');
 
   await expect(getButton(page, 'Round done')).toBeInViewport({ ratio: 1 });

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { getRodSize } from '../../content/rodSizes';
 import { describeCuttingRow } from '../../domain/descriptions/cuttingList';
 import { formatCount } from '../../domain/text';
+import { useOpenTerm } from '../../hooks/useOpenTerm';
 import { spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';
 import { RuledRow } from '../ui/RuledRow';
@@ -12,7 +12,7 @@ import { ToneBadge } from '../ui/ToneBadge';
 import { Touchable } from '../ui/Touchable';
 
 export function CuttingRow({ row, digitCount, units }) {
-  const navigation = useNavigation();
+  const openTerm = useOpenTerm();
   const { title, detail, termId, shortfall } = describeCuttingRow(row, units);
   const sizeLabel = getRodSize(row.sizeId).label;
   const heading = `${title}: ${formatCount(row.rodCount, 'rod')} of ${sizeLabel}`;
@@ -22,7 +22,7 @@ export function CuttingRow({ row, digitCount, units }) {
       role="link"
       aria-label={[heading, detail, shortfall].filter(Boolean).join('. ')}
       accessibilityHint="Opens its glossary term"
-      onPress={() => navigation.push('TermDetail', { termId })}
+      onPress={() => openTerm(termId)}
     >
       <RuledRow number={row.rodCount} digitCount={digitCount}>
         <View style={styles.content}>

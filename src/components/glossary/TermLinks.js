@@ -1,17 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { getTerm } from '../../content/glossary';
 import { createStylesHook } from '../../context/AppearanceContext';
+import { useOpenTerm } from '../../hooks/useOpenTerm';
 import { radii, spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** Each link pushes a new TermDetail, so that Back retraces the links followed. */
 export function TermLinks({ termIds }) {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openTerm = useOpenTerm();
   return (
     <View style={styles.links}>
       {termIds.map(getTerm).map(({ id, term }) => (
@@ -19,7 +18,7 @@ export function TermLinks({ termIds }) {
           key={id}
           role="link"
           aria-label={term}
-          onPress={() => navigation.push('TermDetail', { termId: id })}
+          onPress={() => openTerm(id)}
           style={styles.link}
         >
           <Text preset="label" color="primary" style={styles.label}>

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeStage } from '../../domain/descriptions/weaving';
 import { useSettings } from '../../hooks/queries/useSettings';
+import { useOpenTerm } from '../../hooks/useOpenTerm';
 import { spacing } from '../../styles/metrics';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
@@ -12,12 +12,12 @@ import { Text } from '../ui/Text';
 const STROKE_STAGE_IDS = ['upsett', 'siding', 'topWale'];
 
 export const StageCard = memo(function StageCard({ project, stageId }) {
-  const navigation = useNavigation();
+  const openTerm = useOpenTerm();
   const { units } = useSettings();
   const { title, instruction, termId, rods } = describeStage(project, stageId, units);
   const action = {
     label: STROKE_STAGE_IDS.includes(stageId) ? 'Show the stroke' : 'Show how',
-    onPress: () => navigation.push('TermDetail', { termId }),
+    onPress: () => openTerm(termId),
   };
 
   return (
