@@ -26,12 +26,18 @@ async function deleteAllRecords(transaction) {
 }
 
 /**
- * Also rejects when the records are deleted but their remains in the database file or the cache
- * are not. Calling it again is safe.
+ * Can reject after onRecordsDeleted has run, if a photo file, the cache or deleted text in the
+ * database file remains. Calling it again is safe.
  */
-export async function deleteAllData(adapters) {
+export async function deleteAllData(adapters, onRecordsDeleted) {
   const { storage, photoSource } = adapters;
   const fileUris = await storage.runTransaction(deleteAllRecords);
+  onRecordsDeleted?.();
   await deletePendingFiles(adapters, fileUris);
   await Promise.all([photoSource.clearCache(), storage.compact()]);
+
+  const remainingUris = await listPendingFileUris(storage);
+  if (remainingUris.length > 0) {
+    throw new Error(`Failed to delete ${remainingUris.length} of ${fileUris.length} photo files`);
+  }
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createDiskFullError } from '../fakes/errors';
 import { buildPhoto, buildProject } from '../helpers/buildProject';
 import {
   changeText,
@@ -116,4 +117,27 @@ it('reports a failed deletion inside the dialog', async () => {
   await confirmDeletion('DELETE');
 
   expect(screen.getByText(/^Not everything could be deleted/)).toBeOnTheScreen();
+});
+
+it('reports a photo file that could not be deleted', async () => {
+  const { adapters } = await renderApp({ projects: [buildProject()], photos: [buildPhoto()] });
+  adapters.fileStore.failWrites();
+
+  await confirmDeletion('DELETE');
+
+  expect(screen.getByText(/^Not everything could be deleted/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['250', 'compact'],
+  ['400', 'runTransaction'],
+])('leaves diameterMm at %s when storage.%s fails in a deletion', async (expected, methodName) => {
+  const { adapters } = await renderApp({ design: { diameterMm: 400 } });
+  jest.spyOn(adapters.storage, methodName).mockRejectedValue(createDiskFullError());
+
+  await confirmDeletion('DELETE');
+  await pressButton('Cancel');
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Base diameter')).toHaveDisplayValue(expected);
 });

@@ -14,9 +14,8 @@ export function useDeleteAllData() {
       // A debounced save must not run after the deletion. Flushing, unlike cancelling, keeps the
       // design if the deletion fails.
       await flushPendingSave();
-      await deleteAllData(adapters);
+      await deleteAllData(adapters, clearDesign);
     },
-    onSuccess: clearDesign,
     onSettled: () => cache.invalidateQueries(),
   });
 }
