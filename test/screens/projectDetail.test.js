@@ -50,6 +50,21 @@ it('keeps the status buttons available at a fontScale of 2', async () => {
   expect(await storage.projects.get('project-1')).toMatchObject({ status: 'abandoned' });
 });
 
+it('warns that returning to planned clears the recorded soak', async () => {
+  await renderDetail();
+  await pressButton('Start soaking');
+
+  await pressButton('Change status');
+
+  expect(screen.getByText('Going back to Planned clears the soak times.')).toBeOnTheScreen();
+});
+
+it('opens a project that was saved with an unknown warning code', async () => {
+  await renderDetail({ warnings: ['looseBorder'] });
+
+  expect(screen.getByText('Saved by another version of Withy')).toBeOnTheScreen();
+});
+
 it('reports a failed status change inside the status dialog', async () => {
   const storage = await renderDetail();
   storage.failWrites(createDiskFullError());

@@ -26,6 +26,12 @@ export function suggestNextStatus(project) {
   return NEXT_STATUSES[project.status === 'planned' && isWovenFresh ? 'soaking' : project.status];
 }
 
+/** What a status change would delete from project, or null if nothing. */
+export function describeStatusChangeLoss({ finishedAt, soak }) {
+  if (finishedAt) return 'Any other status clears the finish date.';
+  return soak?.batches.length > 0 ? 'Going back to Planned clears the soak times.' : null;
+}
+
 /** For example "French randing in buff willow". */
 export function describeProject(project) {
   return `${describeWeave(project)} in ${project.cuttingList.materialName}`;

@@ -71,6 +71,13 @@ const WARNING_TEXTS = {
   },
 };
 
+// Only a saved project can hold a code that this version does not define.
+const UNKNOWN_WARNING_TEXTS = {
+  title: 'Another warning',
+  tone: 'info',
+  reason: 'Saved by another version of Withy',
+};
+
 function describeSpacingLocation({ flareMm }, isAtRim) {
   if (flareMm === 0) return 'Stakes';
   return isAtRim ? 'Rim stakes' : 'Base stakes';
@@ -100,7 +107,7 @@ const REASON_FORMATTERS = {
 
 /** A design with an unknown id gets a reason without numbers. */
 export function describeWarning(warningCode, design, units) {
-  const texts = WARNING_TEXTS[warningCode];
+  const texts = WARNING_TEXTS[warningCode] ?? UNKNOWN_WARNING_TEXTS;
   const formatReason = REASON_FORMATTERS[warningCode];
   if (!formatReason || !isKnownDesign(design)) return texts;
   return { ...texts, reason: formatReason(design, units) };

@@ -54,7 +54,7 @@ export function StatusActions({ project, onChanged }) {
       </ButtonRow>
       {isDialogOpen && (
         <StatusDialog
-          status={project.status}
+          project={project}
           writeError={mutation.error}
           onSelect={changeStatus}
           onClose={closeDialog}

@@ -1,3 +1,4 @@
+import { describeStatusChangeLoss } from '../../../domain/descriptions/project';
 import { describeWriteError } from '../../../domain/descriptions/writeError';
 import { PROJECT_STATUSES } from '../../../domain/projectStatus';
 import { Banner } from '../../ui/Banner';
@@ -21,15 +22,16 @@ const STATUS_OPTIONS = PROJECT_STATUSES.map(({ id, name }) => {
   return { id, name, summary: STATUS_SUMMARIES[id], picture };
 });
 
-export function StatusDialog({ status, writeError, onSelect, onClose }) {
+export function StatusDialog({ project, writeError, onSelect, onClose }) {
   return (
-    <Dialog
-      title="Change status"
-      message={status === 'finished' ? 'Any other status clears the finish date.' : null}
-      onClose={onClose}
-    >
+    <Dialog title="Change status" message={describeStatusChangeLoss(project)} onClose={onClose}>
       {writeError ? <Banner tone="danger" message={describeWriteError(writeError)} /> : null}
-      <OptionList label="Status" options={STATUS_OPTIONS} selectedId={status} onSelect={onSelect} />
+      <OptionList
+        label="Status"
+        options={STATUS_OPTIONS}
+        selectedId={project.status}
+        onSelect={onSelect}
+      />
       <Button label="Cancel" variant="secondary" onPress={onClose} />
     </Dialog>
   );
