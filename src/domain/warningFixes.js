@@ -38,9 +38,9 @@ function findStakeCountFix(design, range, isAccepted) {
   return stakes === null ? null : buildStakeCountFix(design, stakes);
 }
 
-function findValidCountFix(design) {
+function findValidCountFix(design, isAccepted = () => true) {
   const validRange = findValidStakeRange(design);
-  return validRange && findStakeCountFix(design, validRange, () => true);
+  return validRange && findStakeCountFix(design, validRange, isAccepted);
 }
 
 function findParityFix(design, isEffective) {
@@ -79,7 +79,16 @@ function findLongerStakesFix(design, isEffective) {
     const fix = { stakeSizeId: id, ...countFix };
     if (countFix && isEffective(fix)) return fix;
   }
-  return null;
+  return findCloserStakesFix(design, isEffective);
+}
+
+/** The longest size, at a count above the nearest valid one: closer stakes need less for a border. */
+function findCloserStakesFix(design, isEffective) {
+  const sizeFix = { stakeSizeId: ROD_SIZES.at(-1).id };
+  const countFix = findValidCountFix({ ...design, ...sizeFix }, (fix) =>
+    isEffective({ ...sizeFix, ...fix }),
+  );
+  return countFix && { ...sizeFix, ...countFix };
 }
 
 function findLessFlareFix(design, isEffective) {

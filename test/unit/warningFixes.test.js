@@ -84,6 +84,12 @@ it('picks the higher odd count when the lower would introduce a gap', () => {
   expect(findWarningFixes(design, 'oddStakeCount')[0]).toEqual({ stakes: 17 });
 });
 
+it('adds stakes to the longest size when the nearest valid count leaves it short', () => {
+  const design = buildDesign({ diameterMm: 400, stakes: 24, rounds: 160, borderId: 'plait' });
+
+  expect(findWarningFixes(design, 'shortStakes')[0]).toEqual({ stakeSizeId: '8ft', stakes: 28 });
+});
+
 it('returns no fix when no single change helps', () => {
   const design = buildDesign({ diameterMm: 800, flareMm: 400, stakes: 8, rounds: 400 });
 
