@@ -6,7 +6,8 @@ import { parseNumber } from './numbers';
 import { getWeavingProgress } from './weavingProgress';
 
 const CLOCK_PATTERN = /^(\d+):([0-5]\d)$/;
-const DURATION_PATTERN = /^(?:([^a-z]+)(?:h|hrs?|hours?))? *(?:(\d+) *(?:m|mins?|minutes?)?)?$/;
+const DURATION_PATTERN =
+  /^(?:([^a-z]+)(?:h|hrs?|hours?)[.,]?(?: and)?)? *(?:(\d+) *(?:m|mins?|minutes?)?\.?)?$/;
 
 // Above anything that a design can produce; these only reject typing errors.
 const MAX_VALUES = { sidingHeightMm: 10000, sidingRodCount: 20000, workHours: 1000 };

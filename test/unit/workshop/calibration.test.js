@@ -64,12 +64,21 @@ it.each([
   expect(calculateCalibration(projects, '5ft').height).toEqual({ ratio: 1, sampleCount: 1 });
 });
 
-it.each(['6.5', '6,5', '6½', '6 1/2 hours', '6h30', '6:30', '6 hrs 30 mins', '390 min', ' 6.5 H '])(
-  'parses "%s" as 6.5 hours',
-  (text) => {
-    expect(parseHours(text)).toBe(6.5);
-  },
-);
+it.each([
+  '6.5',
+  '6,5',
+  '6½',
+  '6 1/2 hours',
+  '6h30',
+  '6:30',
+  '6 hrs 30 mins',
+  '6 hrs. 30 mins.',
+  '6 hours and 30 minutes',
+  '390 min',
+  ' 6.5 H ',
+])('parses "%s" as 6.5 hours', (text) => {
+  expect(parseHours(text)).toBe(6.5);
+});
 
 it.each(['', 'h', 'all day', '6:75', '6 30', '2 days'])('rejects "%s" as hours', (text) => {
   expect(parseHours(text)).toBeNull();
