@@ -33,33 +33,36 @@ export function DiagramCanvas({ scene, description }) {
   return (
     <View accessible role="img" aria-label={description} style={styles.canvas}>
       <SquaredGrid />
-      <View aria-hidden style={[styles.frame, { aspectRatio: width / height }]}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-          {shapes.map(({ fill, stroke, ...pathProps }, index) => (
-            <Path
-              key={getPathKey(pathProps, index)}
-              fill={palette[fill] ?? 'none'}
-              stroke={palette[stroke] ?? 'none'}
-              strokeLinejoin="round"
-              {...pathProps}
-            />
-          ))}
-          {labels.map(({ text, x, y, variant, anchor = 'middle' }, index) => {
-            const { color, ...font } = LABEL_VARIANTS[variant];
-            return (
-              <SvgText
-                key={index}
-                x={x}
-                y={y + font.fontSize * BASELINE_OFFSET_RATIO}
-                textAnchor={anchor}
-                fill={palette[color]}
-                {...font}
-              >
-                {text}
-              </SvgText>
-            );
-          })}
-        </Svg>
+      {/* On a single View, Yoga would apply aspectRatio before maxWidth. */}
+      <View aria-hidden style={styles.frame}>
+        <View style={{ aspectRatio: width / height }}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+            {shapes.map(({ fill, stroke, ...pathProps }, index) => (
+              <Path
+                key={getPathKey(pathProps, index)}
+                fill={palette[fill] ?? 'none'}
+                stroke={palette[stroke] ?? 'none'}
+                strokeLinejoin="round"
+                {...pathProps}
+              />
+            ))}
+            {labels.map(({ text, x, y, variant, anchor = 'middle' }, index) => {
+              const { color, ...font } = LABEL_VARIANTS[variant];
+              return (
+                <SvgText
+                  key={index}
+                  x={x}
+                  y={y + font.fontSize * BASELINE_OFFSET_RATIO}
+                  textAnchor={anchor}
+                  fill={palette[color]}
+                  {...font}
+                >
+                  {text}
+                </SvgText>
+              );
+            })}
+          </Svg>
+        </View>
       </View>
     </View>
   );

@@ -60,7 +60,7 @@ export function formatCircle({ x, y }, radius) {
 
 // Stroked with round joins, a tiny triangle is a disc. strokeLinecap would also round each join.
 function formatEndCap(point) {
-  return `M${formatPoint(point)}h.1v.1Z`;
+  return `M${formatPoint(point)}h0.1v0.1Z`;
 }
 
 function getOutline(tone, isWorking) {
