@@ -21,7 +21,6 @@ export function SoakPlanScreen({ route }) {
   );
 }
 
-/** The dialogs sit outside SoakPlan, whose re-render each minute would reset Android's picker. */
 function SoakPlanEditor({ project }) {
   const showToast = useShowToast();
   const [weaveTimeEdit, setWeaveTimeEdit] = useState(null);
