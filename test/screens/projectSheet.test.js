@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createDiskFullError } from '../fakes/errors';
 import { buildProject } from '../helpers/buildProject';
@@ -28,6 +29,18 @@ async function renderSheet({ name, ...options } = {}) {
   if (name) await changeText('Name', name);
   return adapters;
 }
+
+it('keeps the target height dialog open when its keyboard appears in a short window', async () => {
+  await renderSheet({ window: { width: 320, height: 568 } });
+  await pressButton(/^Height:/);
+
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 308, height: 260 } }),
+  );
+
+  expect(screen.getByLabelText(/^Siding height you want/)).toBeOnTheScreen();
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+});
 
 it('starts from the default design, not the bench, when opened with "+"', async () => {
   await renderApp({ design: { diameterMm: 400 } });

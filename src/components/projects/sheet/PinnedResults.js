@@ -23,18 +23,28 @@ export const PinnedResults = memo(function PinnedResults({ design, onChange }) {
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isTooShort = isKeyboardVisible && height / fontScale < MIN_WINDOW_HEIGHT_WITH_KEYBOARD;
-  if (isTooShort || !isKnownDesign(design)) return <Divider />;
+  if (!isKnownDesign(design)) return <Divider />;
 
   const results = calculateBenchResults(design);
   return (
     <>
-      <LiveResults design={design} results={results} onChange={onChange} />
-      <View style={styles.summary}>
-        <Text preset="captionStrong" color="onPanel">
-          {`Whole basket: ${buildCuttingList(design).totalRodCount} rods`}
-        </Text>
-        <ToneBadge {...summarizeWarnings(results.warnings, design, units)} />
-      </View>
+      {/* Stays mounted, because the keyboard may belong to its own dialog. */}
+      <LiveResults
+        design={design}
+        results={results}
+        isStripHidden={isTooShort}
+        onChange={onChange}
+      />
+      {isTooShort ? (
+        <Divider />
+      ) : (
+        <View style={styles.summary}>
+          <Text preset="captionStrong" color="onPanel">
+            {`Whole basket: ${buildCuttingList(design).totalRodCount} rods`}
+          </Text>
+          <ToneBadge {...summarizeWarnings(results.warnings, design, units)} />
+        </View>
+      )}
     </>
   );
 });
