@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { radii, sizes, spacing } from '../../styles/metrics';
@@ -27,6 +27,8 @@ export function RangeSlider({ label, value, range, markedRange, onChange }) {
         ) : null}
       </View>
       <Slider
+        // iOS clamps a new value to the previous range when both change in one render.
+        key={range.min}
         testID={`${label} slider`}
         tapToSeek
         value={value}
@@ -45,7 +47,8 @@ export function RangeSlider({ label, value, range, markedRange, onChange }) {
 
 const useStyles = createStylesHook((colors) => ({
   container: { flex: 1, justifyContent: 'center' },
-  slider: { height: sizes.touchTarget },
+  // The style reaches only a wrapper. As a row, it stretches Android's thumb-high SeekBar.
+  slider: { height: sizes.touchTarget, ...Platform.select({ android: { flexDirection: 'row' } }) },
   track: {
     position: 'absolute',
     left: spacing.md,
