@@ -59,10 +59,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
   },
+  // With flexShrink, Yoga would ignore flexBasis and never wrap the action.
   content: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: MIN_MESSAGE_WIDTH,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -76,7 +76,7 @@ const useStyles = createStylesHook((colors) => ({
     padding: spacing.sm,
     borderRadius: radii.lg,
   },
-  primaryButton: { flex: 4, backgroundColor: colors.panelAccent },
-  secondaryButton: { flex: 1, borderWidth: 1, borderColor: colors.panelBorder },
+  primaryButton: { flex: 1, backgroundColor: colors.panelAccent },
+  secondaryButton: { width: '22%', borderWidth: 1, borderColor: colors.panelBorder },
   label: { flexShrink: 1 },
 }));
