@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../components/ui/Icon';
+import { TabList } from '../components/ui/TabList';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { createStylesHook } from '../context/AppearanceContext';
@@ -11,6 +12,11 @@ const TAB_ICONS = { Bench: 'bench', Library: 'library', Projects: 'basket', Glos
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const safeAreaStyle = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
 
   function selectTab(route) {
     // useScrollToTop listens for tabPress.
@@ -19,8 +25,8 @@ export function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <View style={[styles.bar, safeAreaStyle]}>
+      <TabList style={styles.tabs}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'primary' : 'textSecondary';
@@ -42,7 +48,7 @@ export function TabBar({ state, navigation, insets }) {
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 }

@@ -87,7 +87,9 @@ export function Sheet({ controller, height = '96%', onCloseRequest, children }) 
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      style={{ marginHorizontal: Math.max(0, (width - sizes.contentMaxWidth) / 2) }}
+      style={{
+        marginHorizontal: Math.max(insets.left, insets.right, (width - sizes.contentMaxWidth) / 2),
+      }}
       onChange={setSnapIndex}
       onDismiss={finishClosing}
     >

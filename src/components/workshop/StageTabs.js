@@ -1,10 +1,11 @@
 import { memo, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SHORT_STAGE_NAMES, STAGE_NAMES } from '../../domain/descriptions/weaving';
 import { listStageFractions } from '../../domain/weavingProgress';
 import { useElementSize } from '../../hooks/useElementSize';
 import { spacing } from '../../styles/metrics';
+import { TabList } from '../ui/TabList';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ProgressTrack } from './ProgressTrack';
@@ -33,7 +34,7 @@ export function StageTabs({ stages, currentIndex, onSelect }) {
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      <View role="tablist" aria-label="Stages" onLayout={updateContentSize} style={styles.tabs}>
+      <TabList aria-label="Stages" onLayout={updateContentSize} style={styles.tabs}>
         {stages.slice(0, -1).map(({ id }, index) => (
           <StageTab
             key={id}
@@ -43,7 +44,7 @@ export function StageTabs({ stages, currentIndex, onSelect }) {
             onSelect={onSelect}
           />
         ))}
-      </View>
+      </TabList>
     </ScrollView>
   );
 }
