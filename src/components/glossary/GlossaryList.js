@@ -1,9 +1,10 @@
 import { useCallback, useMemo } from 'react';
-import { FlatList, Keyboard, View, useWindowDimensions } from 'react-native';
+import { FlatList, Keyboard, View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { buildGlossaryRows } from '../../domain/glossaryRows';
 import { useSetFavourite } from '../../hooks/queries/useFavourites';
+import { useFontScale } from '../../hooks/useFontScale';
 import { radii, spacing } from '../../styles/metrics';
 import { contentColumnStyle } from '../layout/Screen';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
@@ -52,7 +53,7 @@ export function GlossaryList({
   onOpenTerm,
 }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const renderRow = useRowRenderer(favouriteTermIds, onOpenTerm);
   const { listRef, measureList, measureHeader, minContentHeight, getItemLayout } = scroll;
   const rows = useMemo(

@@ -5,7 +5,7 @@ import { createStylesHook } from '../../context/AppearanceContext';
 import { describeTermKind, getFirstSentence } from '../../domain/descriptions/glossary';
 import { sizes, spacing } from '../../styles/metrics';
 import { textPresets } from '../../styles/typography';
-import { MAX_FONT_SCALE, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { FavouriteStar } from './FavouriteStar';
 
@@ -16,10 +16,9 @@ const NO_BREAK_SPACE = '\u00a0';
 
 /** Heights are calculated, not measured, so that a jump to an unmounted row lands exactly. */
 export function calculateRowHeights(fontScale) {
-  const scale = Math.min(fontScale, MAX_FONT_SCALE);
   return {
-    letterHeight: Math.ceil(textPresets.title.lineHeight * scale) + spacing.md,
-    termHeight: Math.ceil(TERM_LINE_HEIGHT * scale) * TERM_LINE_COUNT + VERTICAL_PADDING,
+    letterHeight: Math.ceil(textPresets.title.lineHeight * fontScale) + spacing.md,
+    termHeight: Math.ceil(TERM_LINE_HEIGHT * fontScale) * TERM_LINE_COUNT + VERTICAL_PADDING,
   };
 }
 

@@ -1,7 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { sizes, spacing } from '../../styles/metrics';
 import { buildCardSurface } from '../ui/Card';
 import { IconDisc } from '../ui/IconDisc';
@@ -20,7 +21,7 @@ const SOURCE_OPTIONS = [
 export function PhotoSourceSheet({ controller, onSelect }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Sheet controller={controller} height={SHEET_HEIGHT * Math.max(1, fontScale) + insets.bottom}>
       <SheetContent title="Add photo" closeLabel="Cancel" onClose={controller.close}>

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import { createStylesHook } from '../../context/AppearanceContext';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { buildCardSurface } from './Card';
 import { IconDisc } from './IconDisc';
+import { revealFocusedInput } from './revealFocusedInput';
 import { Text } from './Text';
 
 /** A centred modal, open while mounted. onClose handles Android back and the VoiceOver escape. */
@@ -13,6 +15,7 @@ export function Dialog({ icon, tone, title, message, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef(null);
   return (
     <Modal
       transparent
@@ -25,11 +28,18 @@ export function Dialog({ icon, tone, title, message, onClose, children }) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
+          onLayout={() => revealFocusedInput(scrollRef.current)}
           style={{ marginTop: insets.top, marginBottom: insets.bottom }}
           contentContainerStyle={styles.scrollContent}
         >
-          <View onAccessibilityEscape={() => onClose()} style={styles.dialog}>
+          <View
+            // The escape gesture bubbles through native superviews, so this one must not be flattened.
+            collapsable={false}
+            onAccessibilityEscape={() => onClose()}
+            style={styles.dialog}
+          >
             <View style={styles.header}>
               {icon ? <IconDisc icon={icon} tone={tone} /> : null}
               <Text preset="title" role="heading" isCentered style={styles.text}>

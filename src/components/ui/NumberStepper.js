@@ -1,6 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useRepeatingPress } from '../../hooks/useRepeatingPress';
 import { useSteppedValue } from '../../hooks/useSteppedValue';
 import { formatWithUnit, useTypedValue } from '../../hooks/useTypedValue';
@@ -9,7 +10,7 @@ import { textPresets } from '../../styles/typography';
 import { FieldMessage } from './FieldMessage';
 import { IconButton } from './IconButton';
 import { RangeSlider } from './RangeSlider';
-import { MAX_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 import { TextInput } from './TextInput';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -29,7 +30,7 @@ export function NumberStepper({
   onChange,
 }) {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const { stepValue, slideValue } = useSteppedValue({ value, range, onChange });
   const { inputProps, notice } = useTypedValue({ value, range, format, onChange });
   const buttonProps = { fieldName: label.toLowerCase(), isWide: hasSlider, onStep: stepValue };

@@ -1,15 +1,16 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../styles/metrics';
-import { MAX_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 const DIGIT_WIDTH = 14;
 
 /** A notebook line: number in the red margin, which fits digitCount digits, then children. */
 export function RuledRow({ number, digitCount = 1, children }) {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       <Text

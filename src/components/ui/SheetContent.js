@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../styles/metrics';
 import { Button } from './Button';
 import { Divider } from './Divider';
+import { revealFocusedInput } from './revealFocusedInput';
 import { Text } from './Text';
 
 /**
@@ -25,6 +26,8 @@ export function SheetContent({
     <View
       role="dialog"
       aria-label={title}
+      // The escape gesture bubbles through native superviews, so this one must not be flattened.
+      collapsable={false}
       onAccessibilityEscape={() => onClose()}
       style={styles.content}
     >
@@ -38,7 +41,11 @@ export function SheetContent({
         </View>
       </View>
       {pinnedContent ?? <Divider />}
-      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={() => revealFocusedInput(scrollRef?.current)}
+      >
         <View style={[styles.body, { paddingBottom: insets.bottom + spacing.xl }]}>{children}</View>
       </BottomSheetScrollView>
     </View>
@@ -55,7 +62,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, Yoga would give the title a basis of 0 and never wrap the buttons.
+  title: { flexGrow: 1, maxWidth: '100%' },
   buttons: { flexDirection: 'row', gap: spacing.xs },
   action: { paddingHorizontal: spacing.lg },
   body: { gap: spacing.md, padding: spacing.lg },

@@ -1,9 +1,8 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { MAX_FONT_SCALE } from '../../hooks/useFontScale';
 import { textPresets } from '../../styles/typography';
-
-export const MAX_FONT_SCALE = 2;
 
 /** preset is a key of textPresets; color is a palette key. */
 export function Text({ preset = 'body', color = 'textPrimary', isCentered, style, ...props }) {

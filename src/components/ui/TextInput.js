@@ -2,9 +2,9 @@ import { createContext, use } from 'react';
 import { TextInput as NativeTextInput } from 'react-native';
 
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
+import { MAX_FONT_SCALE } from '../../hooks/useFontScale';
 import { sizes } from '../../styles/metrics';
 import { fontFamilies, textPresets } from '../../styles/typography';
-import { MAX_FONT_SCALE } from './Text';
 
 /** Lets a Sheet supply its own keyboard-aware input to every field inside it. */
 export const TextInputContext = createContext({ Input: NativeTextInput });

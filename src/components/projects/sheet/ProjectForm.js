@@ -10,6 +10,7 @@ import { spacing } from '../../../styles/metrics';
 import { Banner } from '../../ui/Banner';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Divider } from '../../ui/Divider';
+import { revealFocusedInput } from '../../ui/revealFocusedInput';
 import { SheetContent } from '../../ui/SheetContent';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -58,6 +59,8 @@ export function ProjectForm({ draft, hasDraftWriteFailed, onChange, onSaved, onC
         value={form.fields.notes}
         onChangeText={(notes) => form.changeFields({ notes })}
         maxLength={MAX_NOTES_LENGTH}
+        // Each new line grows the field towards the keyboard.
+        onLayout={() => revealFocusedInput(scrollRef.current)}
       />
     </SheetContent>
   );
