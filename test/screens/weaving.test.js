@@ -102,6 +102,16 @@ it('reverts every failed increment and shows the reason', async () => {
   expect(screen.getByText(/^Not enough space/)).toBeOnTheScreen();
 });
 
+it('reverts overlapping increments when the stored count cannot be read either', async () => {
+  const { adapters } = await renderSiding(17);
+  await pressButton('Round done');
+  adapters.storage.failReads();
+
+  await countRoundsQuickly(3);
+
+  expect(screen.getByLabelText('Rounds woven: 18 of 40')).toBeOnTheScreen();
+});
+
 it('refreshes the project list only after leaving weaving mode', async () => {
   const { adapters } = await renderSiding(17);
   const listProjects = jest.spyOn(adapters.storage.projects, 'list');

@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { useShowWriteError } from '../../context/ToastContext';
 
@@ -9,6 +10,9 @@ import { useShowWriteError } from '../../context/ToastContext';
 export function useOptimisticMutation({ queryKey, invalidatedKey = queryKey, write, applyChange }) {
   const cache = useQueryClient();
   const showWriteError = useShowWriteError();
+  // While writes overlap, the cache holds unconfirmed changes and cannot serve as the rollback value.
+  const confirmedData = useRef(undefined);
+  const pendingCount = useRef(0);
 
   const { mutate } = useMutation({
     mutationKey: queryKey,
@@ -16,14 +20,19 @@ export function useOptimisticMutation({ queryKey, invalidatedKey = queryKey, wri
     onMutate: (variables) => {
       cache.cancelQueries({ queryKey });
       const previousData = cache.getQueryData(queryKey);
+      if (pendingCount.current === 0) confirmedData.current = previousData;
+      pendingCount.current += 1;
       cache.setQueryData(queryKey, applyChange(previousData, variables));
-      return { previousData };
     },
-    onError: (error, _variables, context) => {
-      cache.setQueryData(queryKey, context?.previousData);
+    onSuccess: (_result, variables) => {
+      confirmedData.current = applyChange(confirmedData.current, variables);
+    },
+    onError: (error) => {
+      cache.setQueryData(queryKey, confirmedData.current);
       showWriteError(error);
     },
     onSettled: () => {
+      pendingCount.current -= 1;
       // A refetch while later writes are queued would overwrite their optimistic values.
       const isLastWrite = cache.isMutating({ mutationKey: queryKey }) === 1;
       if (isLastWrite) cache.invalidateQueries({ queryKey: invalidatedKey });
