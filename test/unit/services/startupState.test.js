@@ -68,6 +68,13 @@ it('sets and clears favourites idempotently', async () => {
   expect(await listFavouriteTermIds(adapters)).toEqual(['slath']);
 });
 
+it('omits a favourite whose termId is not in the glossary', async () => {
+  const adapters = createFakeAdapters();
+  await setFavourite(adapters, 'removed-term', true);
+
+  expect(await listFavouriteTermIds(adapters)).toEqual([]);
+});
+
 it('leaves no record, file or cached copy after deleteAllData', async () => {
   const adapters = await createAdaptersWithProject({ photoCount: 2 });
   await updateSettings(adapters, { units: 'in' });
