@@ -8,6 +8,7 @@ import {
   openProject,
   pickDateTime,
   pressButton,
+  selectOption,
   submitText,
 } from '../helpers/interactions';
 import { advanceTime, renderApp, restartApp } from '../helpers/renderApp';
@@ -178,4 +179,17 @@ describe('planned against actual', () => {
 
     expect(screen.getByText(/^Your last one took 10% more siding rods/)).toBeOnTheScreen();
   });
+});
+
+it('reports on Project Detail the soaking rods that a design edit made unnecessary', async () => {
+  await renderApp({ projects: [buildProject()] });
+  await openProject('Log basket');
+  await pressButton('Start soaking');
+  await pressButton('Edit');
+  await pressButton(/^Material/);
+  await selectOption(/^Hazel/);
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/no longer needs the 5 ft buff willow/)).toBeOnTheScreen();
 });

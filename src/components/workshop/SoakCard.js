@@ -7,12 +7,14 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { StepSummary } from './StepSummary';
+import { UnusedBatchBanners } from './UnusedBatchBanners';
 
 export function SoakCard({ project }) {
   const navigation = useNavigation();
   const now = useCurrentTime();
   const state = buildSoakState(project, now);
   const hasBatches = state.batches.length > 0;
+  const hasRecordedBatch = state.batches.some(({ record }) => record);
   const openScreen = (routeName) => navigation.navigate(routeName, { projectId: project.id });
 
   return (
@@ -22,6 +24,7 @@ export function SoakCard({ project }) {
         tone="info"
         {...describeSoakSummary(state, now)}
       />
+      {!hasRecordedBatch && <UnusedBatchBanners project={project} batches={state.batches} />}
       <ButtonRow>
         {hasBatches && (
           <Button label="Soak plan" variant="secondary" onPress={() => openScreen('SoakPlan')} />

@@ -1,15 +1,15 @@
 import { getMaterial } from '../../content/library';
 import { describeSoakRange } from '../../domain/descriptions/quantities';
-import { describeSoakSummary, describeUnusedBatch } from '../../domain/descriptions/soak';
-import { buildSoakState, listUnusedBatchRecords } from '../../domain/soakState';
+import { describeSoakSummary } from '../../domain/descriptions/soak';
+import { buildSoakState } from '../../domain/soakState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { TermLinks } from '../glossary/TermLinks';
-import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { StatTile } from '../ui/StatTile';
 import { SummaryPanel } from '../ui/SummaryPanel';
 import { Text } from '../ui/Text';
 import { BatchCard } from './BatchCard';
+import { UnusedBatchBanners } from './UnusedBatchBanners';
 import { WeaveTimeCard } from './WeaveTimeCard';
 
 const TERM_IDS = ['soaking', 'bend-test', 'mellowing', 'over-soaking'];
@@ -40,11 +40,7 @@ export function SoakPlan({
         <StatTile label="Mellow" {...describeHours(material.mellowHours)} />
         <StatTile label="Then keep" {...describeHours(material.shelfLifeHours)} />
       </SummaryPanel>
-      {listUnusedBatchRecords(project, state.batches)
-        .map(describeUnusedBatch)
-        .map((message) => (
-          <Banner key={message} message={message} />
-        ))}
+      <UnusedBatchBanners project={project} batches={state.batches} />
       <WeaveTimeCard
         state={state}
         now={now}
