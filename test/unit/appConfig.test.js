@@ -103,3 +103,9 @@ it('builds the iOS image picker from source that checks mediaTypes before Live P
   expect(source).toContain('if options.mediaTypes.contains(.livePhotos) && itemProvider.canLoad');
   expect(packageJson.expo.autolinking.ios.buildFromSource).toContain('expo-image-picker');
 });
+
+it('patches the bottom sheet to read the screen height on each keyboard event', () => {
+  const path = 'node_modules/@gorhom/bottom-sheet/src/hooks/useAnimatedKeyboard.ts';
+
+  expect(readFileSync(path, 'utf8')).toMatch(/KeyboardEvent\) => \{\s+const SCREEN_HEIGHT/);
+});
