@@ -1,7 +1,7 @@
 import { expect, getButton, getField, test } from './fixtures';
 
 // Chromium has no on-screen keyboard. A shorter window shrinks the same scroll views.
-const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 400 };
+const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 360 };
 
 async function expectFieldAboveKeyboard(page, name) {
   await getField(page, name).click();
