@@ -9,6 +9,9 @@ function createPhoneProject(platform, testDirectories) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which halves the throughput of a two-core machine.
+  maxWorkers: '100%',
+  // The first test of a cold run includes transforming React Native's lazily loaded modules.
   testTimeout: 60_000,
   projects: [
     {

@@ -12,6 +12,9 @@ import {
 import { addPhotoFrom, listImageUris, openProjectWithPhotos } from '../helpers/photoInteractions';
 import { advanceTime } from '../helpers/renderApp';
 
+jest.unmock('react-native-reanimated');
+jest.unmock('react-native-zoom-toolkit');
+
 function getPager() {
   return screen.getByRole('img', { name: /^Photo \d/ });
 }
