@@ -12,7 +12,7 @@ function isDiskSpaceLow() {
   return (Paths.availableDiskSpace ?? Infinity) < LOW_DISK_SPACE_BYTES;
 }
 
-/** No native error class means disk full and iOS localises the text, so free space counts too. */
+/** Disk full has no native error class and iOS localises the message, so low space implies it. */
 export function translateWriteError(error) {
   return DISK_FULL_PATTERN.test(error.message) || isDiskSpaceLow()
     ? new AppError(ERROR_CODES.diskFull, `File write failed: ${error.message}`, error)
@@ -21,7 +21,5 @@ export function translateWriteError(error) {
 
 /** `entry` is a File or a Directory; their `delete` throws when the path does not exist. */
 export function deleteIfExists(entry) {
-  if (entry.exists) {
-    entry.delete();
-  }
+  if (entry.exists) entry.delete();
 }

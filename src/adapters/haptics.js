@@ -6,6 +6,7 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 import { Platform } from 'react-native';
+import { ignoreRejection } from '../domain/errors';
 
 // Newer AndroidHaptics constants reject on older phones.
 const ANDROID_EFFECTS = {
@@ -18,15 +19,15 @@ const IOS_EFFECTS = {
   playFirmTick: () => impactAsync(ImpactFeedbackStyle.Heavy),
 };
 
-// A device without haptics may reject, which must not delay or fail the adjustment.
-function ignoreRejection(promise) {
-  Promise.allSettled([promise]);
-}
-
+/** A device without haptics may reject, which must not delay or fail the caller. */
 export function createHaptics() {
   const effects = Platform.OS === 'android' ? ANDROID_EFFECTS : IOS_EFFECTS;
   return {
-    playTick: () => ignoreRejection(effects.playTick()),
-    playFirmTick: () => ignoreRejection(effects.playFirmTick()),
+    playTick() {
+      ignoreRejection(effects.playTick());
+    },
+    playFirmTick() {
+      ignoreRejection(effects.playFirmTick());
+    },
   };
 }

@@ -95,16 +95,12 @@ export function createPhotoSource() {
 
   async function pickPhotos({ source, maxCount }) {
     // On iOS a second launch would leave the first promise unsettled.
-    if (isPickerOpen) {
-      return { status: 'cancelled' };
-    }
+    if (isPickerOpen) return { status: 'cancelled' };
     isPickerOpen = true;
     try {
       return await (source === 'camera' ? launchCamera() : launchGallery(maxCount));
     } catch (error) {
-      if (/PERMISSIONS?$/.test(error.code)) {
-        return { status: 'denied', canAskAgain: false };
-      }
+      if (/PERMISSIONS?$/.test(error.code)) return { status: 'denied', canAskAgain: false };
       throw translatePickerError(error, source);
     } finally {
       isPickerOpen = false;

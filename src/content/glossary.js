@@ -20,6 +20,10 @@ export const TERM_TOPICS = [
 
 const TERMS_BY_ID = new Map(GLOSSARY_TERMS.map((term) => [term.id, term]));
 
+export function hasTerm(termId) {
+  return TERMS_BY_ID.has(termId);
+}
+
 export function getTerm(termId) {
   const term = TERMS_BY_ID.get(termId);
   if (!term) throw new Error(`Unknown termId: ${termId}`);

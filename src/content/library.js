@@ -4,10 +4,10 @@ export const LIBRARY_ENTRIES = entries;
 export const STRUCTURES = entries.filter(({ kind }) => kind === 'structure');
 export const MATERIALS = entries.filter(({ kind }) => kind === 'material');
 
-const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+const ENTRIES_BY_ID = new Map(entries.map((entry) => [entry.id, entry]));
 
 export function findLibraryEntry(entryId) {
-  return entriesById.get(entryId);
+  return ENTRIES_BY_ID.get(entryId);
 }
 
 export function getMaterial(materialId) {

@@ -11,11 +11,11 @@ function resolveRecord(record) {
   return { name, frontCount, behindCount, rodCount: strandsPerStroke, ...record };
 }
 
-const techniquesByTermId = new Map([
+const TECHNIQUES_BY_TERM_ID = new Map([
   ...BORDERS.map((border) => [border.termId, border]),
   ...records.flatMap((record) => record.termIds.map((termId) => [termId, resolveRecord(record)])),
 ]);
 
 export function findTechnique(termId) {
-  return techniquesByTermId.get(termId);
+  return TECHNIQUES_BY_TERM_ID.get(termId);
 }

@@ -9,7 +9,7 @@ const CLOCK_PATTERN = /^(\d+):([0-5]\d)$/;
 const DURATION_PATTERN =
   /^(?:([^a-z]+)(?:h|hrs?|hours?)[.,]?(?: and)?)? *(?:(\d+) *(?:m|mins?|minutes?)?\.?)?$/;
 
-// Above anything that a design can produce; these only reject typing errors.
+// Greater than the results of any design, so that only a typing error is rejected.
 const MAX_VALUES = { sidingHeightMm: 10000, sidingRodCount: 20000, workHours: 1000 };
 
 /** Reads "6.5", "6½ hours", "6h30", "6:30" and "90 min". Returns null for any other text. */
@@ -34,8 +34,8 @@ export function validateActual(field, value) {
 }
 
 /**
- * The figures that project.actuals is compared with. Rounds counted past the plan are included,
- * or they would read as loose packing. A lower count is not: the maker may have stopped counting.
+ * The baseline for project.actuals. A counted total above project.rounds replaces it, or the extra
+ * rounds would inflate the ratio. A lower total is ignored, because counting may be incomplete.
  */
 export function calculatePlannedFigures(project) {
   const rounds = getWeavingProgress(project).roundCounts.siding;

@@ -5,6 +5,7 @@ import { calculateSpacing } from './spacing';
 const STAKES_PER_STICK = 4;
 const MIN_STICK_COUNT = 3;
 const MIN_OVAL_LENGTHWAYS_COUNT = 2;
+const OVAL_STICKS_PER_LENGTHWAYS_STICK = 3;
 const STICK_OVERSIZE_MM = 75;
 
 export function calculateStickLength(spanMm) {
@@ -21,7 +22,10 @@ function countSticks(design, baseWidthMm) {
 
 function countLengthwaysSticks(form, stickCount) {
   if (form === 'square') return stickCount;
-  if (form === 'oval') return Math.max(MIN_OVAL_LENGTHWAYS_COUNT, Math.round(stickCount / 3));
+  if (form === 'oval') {
+    const lengthwaysCount = Math.round(stickCount / OVAL_STICKS_PER_LENGTHWAYS_STICK);
+    return Math.max(MIN_OVAL_LENGTHWAYS_COUNT, lengthwaysCount);
+  }
   return Math.floor(stickCount / 2);
 }
 

@@ -6,6 +6,8 @@ import { calculateSpacing } from './spacing';
 import { isPiecingRequired } from './stakeLength';
 import { listWarnings } from './warnings';
 
+const RODS_PER_PIECED_STAKE = 2;
+
 /** The unrounded number of weavers that structure consumes over distanceMm. */
 export function calculateWeaverUsage(design, structure, distanceMm) {
   const rodLengthMm = distanceMm * structure.takeUp * structure.strandsPerStroke;
@@ -28,7 +30,7 @@ export function countRoundsPerSet(design) {
 
 export function calculateBenchResults(design) {
   const { baseSpacingMm, rimSpacingMm } = calculateSpacing(design);
-  const stakeRods = design.stakes * (isPiecingRequired(design) ? 2 : 1);
+  const stakeRods = design.stakes * (isPiecingRequired(design) ? RODS_PER_PIECED_STAKE : 1);
   const weaverRods = roundUpToMultiple(
     calculateSidingUsage(design, design.rounds),
     isSetWeavingActive(design) ? countRodsPerSet(design) : 1,

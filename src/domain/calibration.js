@@ -1,7 +1,7 @@
 import { calculateActualRatio } from './actuals';
 import { getWeaverSize, isKnownDesign } from './design';
 
-// A maker's packing changes with practice, so older projects are left out.
+// Weave density changes with practice, so only the newest projects are sampled.
 const MAX_SAMPLE_COUNT = 5;
 
 function calculateMedian(values) {

@@ -6,6 +6,7 @@ import { calculateDimensions, calculatePerimeters, WALE_STRUCTURE } from './dime
 import { roundUpToInteger, roundUpToMultiple } from './numbers';
 import { calculateRequiredLengths, isPiecingRequired } from './stakeLength';
 
+const ELLIPSE_AREA_RATIO = Math.PI / 4;
 const BASE_WEAVER_MULTIPLE = 2;
 // A wale starts and ends on tips, so each set of three is joined to a second set at the butts.
 const WALE_ROD_MULTIPLE = 6;
@@ -37,7 +38,7 @@ function buildBaseWeaverRow(design) {
   const isRectangular = design.form === 'square';
   const structure = getStructure(isRectangular ? 'randing' : 'pairing');
   const size = getWeaverSize(design);
-  const areaMm2 = baseLengthMm * baseWidthMm * (isRectangular ? 1 : Math.PI / 4);
+  const areaMm2 = baseLengthMm * baseWidthMm * (isRectangular ? 1 : ELLIPSE_AREA_RATIO);
   const distanceMm = areaMm2 / (size.buttDiameterMm * structure.rowHeightFactor);
   const usage = calculateWeaverUsage(design, structure, distanceMm);
   return {

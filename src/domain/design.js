@@ -1,6 +1,7 @@
 import { BORDERS } from '../content/borders';
 import { getMaterial, getStructure, MATERIALS, STRUCTURES } from '../content/library';
 import { getRodSize, ROD_SIZES } from '../content/rodSizes';
+import { listIds } from './arrays';
 import { clampToRange, snapToStep } from './numbers';
 
 export const FORMS = [
@@ -61,10 +62,6 @@ const ALLOWED_VALUES = {
   borderId: listIds(BORDERS),
   handleId: listIds(HANDLES),
 };
-
-function listIds(records) {
-  return records.map(({ id }) => id);
-}
 
 function mapDesignFields(getValue) {
   return Object.fromEntries(DESIGN_FIELDS.map((field) => [field, getValue(field)]));

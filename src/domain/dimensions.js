@@ -44,14 +44,18 @@ export function calculateSidingHeight(design) {
   return roundToTenth(design.rounds * calculateRoundHeight(design));
 }
 
+export function calculateWaleHeight(design, roundCount) {
+  const roundHeightMm = getWeaverSize(design).buttDiameterMm * WALE_STRUCTURE.rowHeightFactor;
+  return roundCount * roundHeightMm;
+}
+
 /** Only sidingHeightMm is rounded. */
 export function calculateDimensions(design) {
   const { basePerimeterMm, rimPerimeterMm } = calculatePerimeters(design);
 
-  const waleRoundHeightMm = getWeaverSize(design).buttDiameterMm * WALE_STRUCTURE.rowHeightFactor;
-  const upsettHeightMm = design.upsettRoundCount * waleRoundHeightMm;
+  const upsettHeightMm = calculateWaleHeight(design, design.upsettRoundCount);
   const sidingHeightMm = calculateSidingHeight(design);
-  const topWaleHeightMm = design.topWaleRoundCount * waleRoundHeightMm;
+  const topWaleHeightMm = calculateWaleHeight(design, design.topWaleRoundCount);
   const borderHeightMm = BORDER_HEIGHT_FACTOR * getStakeSize(design).buttDiameterMm;
 
   return {

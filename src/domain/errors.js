@@ -22,3 +22,8 @@ export function assertValid(parameterName, validationMessage) {
     throw new AppError(ERROR_CODES.invalidInput, `Invalid ${parameterName}: ${validationMessage}`);
   }
 }
+
+/** For best-effort operations. Resolves once promise has settled, with either outcome. */
+export function ignoreRejection(promise) {
+  return Promise.allSettled([promise]);
+}

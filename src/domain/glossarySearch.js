@@ -1,6 +1,7 @@
 import MiniSearch from 'minisearch';
 
 import { GLOSSARY_TERMS, getTerm } from '../content/glossary';
+import { listIntegers } from './arrays';
 import { normalizeSearchText } from './text';
 
 // Fuzzy matching allocates memory quadratic in the query length.
@@ -58,12 +59,16 @@ function buildPrefixQuery(word) {
   return word.replace(PLURAL_PATTERN, '$1');
 }
 
+function transposeLetters(word, index) {
+  return word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
+}
+
 function buildTypoQuery(word) {
   if (word.length < MIN_FUZZY_WORD_LENGTH) return word;
 
   // MiniSearch counts a transposition as two edits, and two edits match unrelated words.
-  const transpositions = [...word.slice(1)].map(
-    (letter, index) => word.slice(0, index) + letter + word[index] + word.slice(index + 2),
+  const transpositions = listIntegers(0, word.length - 1).map((index) =>
+    transposeLetters(word, index),
   );
   return { combineWith: 'OR', queries: [{ queries: [word], fuzzy: 1 }, ...transpositions] };
 }

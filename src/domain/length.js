@@ -8,11 +8,12 @@ import {
 import { normalizePunctuation } from './text';
 
 const MM_PER_INCH = 25.4;
+const INCHES_PER_FOOT = 12;
 const INCH_PRECISION = 0.01;
 const APPROXIMATE_PRECISION_MM = 5;
 
 const INCH = { lengthMm: MM_PER_INCH, pattern: /^(ins?|inch|inches|"|'')$/ };
-const FOOT = { lengthMm: 12 * MM_PER_INCH, pattern: /^(ft|foot|feet|')$/ };
+const FOOT = { lengthMm: INCHES_PER_FOOT * MM_PER_INCH, pattern: /^(ft|foot|feet|')$/ };
 const LENGTH_UNITS = [
   { lengthMm: 1, pattern: /^(mm|millimet(re|er))s?$/ },
   { lengthMm: 10, pattern: /^(cm|centimet(re|er))s?$/ },

@@ -1,6 +1,7 @@
 import { normalizePunctuation } from './text';
 
 const PRECISION_FACTOR = 1e9;
+const QUARTER_SYMBOLS = ['', '¼', '½', '¾'];
 
 const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/g;
 const SIGN_PATTERN = /^[+-] ?/;
@@ -66,6 +67,6 @@ export function parseNumber(text) {
 export function formatQuarters(value) {
   const quarterCount = Math.round(value * 4);
   const integer = Math.floor(quarterCount / 4);
-  const fraction = ['', '¼', '½', '¾'][quarterCount % 4];
+  const fraction = QUARTER_SYMBOLS[quarterCount % 4];
   return integer === 0 && fraction ? fraction : `${integer}${fraction}`;
 }

@@ -32,12 +32,8 @@ export function validateCaption(caption) {
 }
 
 function validateDate(calendarDate, now, fieldName) {
-  if (calendarDate === null) {
-    return null;
-  }
-  if (!parseCalendarDate(calendarDate)) {
-    return `The ${fieldName} is not a day in the calendar.`;
-  }
+  if (calendarDate === null) return null;
+  if (!parseCalendarDate(calendarDate)) return `The ${fieldName} is not a day in the calendar.`;
   return calendarDate > toCalendarDate(now) ? `The ${fieldName} cannot be in the future.` : null;
 }
 

@@ -18,9 +18,7 @@ export function applyStatusChange(project, status, now) {
   if (!PROJECT_STATUSES.some(({ id }) => id === status)) {
     throw new Error(`Unknown status: ${status}`);
   }
-  if (status === project.status) {
-    return project;
-  }
+  if (status === project.status) return project;
   const today = toCalendarDate(now);
   return {
     ...applyStatusToSoak(project, status, now),

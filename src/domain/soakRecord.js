@@ -44,7 +44,7 @@ export function validateBatchTimes({ soakedAt, removedAt }, now) {
 
 function startSoak(project, now) {
   const { weaveAt, batches } = buildSoakState(project, now);
-  // Reverting an accidental status change must not restart a soak that is under way.
+  // Reverting an accidental status change must not restart an active soak.
   if (batches.some((batch) => batch.record && !isBatchOverdue(batch))) return project.soak;
 
   // A plan staggers the sizes, so only the longest soak starts. Without one, every size does.
@@ -59,7 +59,7 @@ function startSoak(project, now) {
   };
 }
 
-/** 'soaking' records when the rods went in; 'planned' means that none has. Returns a project. */
+/** Returns project with soak.batches recorded for 'soaking' and cleared for 'planned'. */
 export function applyStatusToSoak(project, status, now) {
   if (status === 'soaking' && isKnownDesign(project) && isSoakRequired(project)) {
     return { ...project, soak: startSoak(project, now) };

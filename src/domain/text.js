@@ -53,3 +53,8 @@ export function formatRange({ min, max }, formatValue = String) {
   const [minText, maxText] = [formatValue(min), formatValue(max)];
   return minText === maxText ? minText : `${minText}–${maxText}`;
 }
+
+/** Formats "2", "2 and 3" or "2, 3 and 4". */
+export function formatList(items) {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}

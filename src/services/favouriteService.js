@@ -1,11 +1,9 @@
-import { GLOSSARY_TERMS } from '../content/glossary';
-
-const TERM_IDS = new Set(GLOSSARY_TERMS.map(({ id }) => id));
+import { hasTerm } from '../content/glossary';
 
 /** Omits a term that an update has removed from the glossary. */
 export async function listFavouriteTermIds({ storage }) {
   const favourites = await storage.favourites.list();
-  return favourites.map(({ termId }) => termId).filter((termId) => TERM_IDS.has(termId));
+  return favourites.map(({ termId }) => termId).filter(hasTerm);
 }
 
 export function setFavourite({ storage }, termId, isFavourite) {

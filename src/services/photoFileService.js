@@ -1,11 +1,11 @@
+import { ignoreRejection } from '../domain/errors';
+
 async function deleteFilesAndRecords({ storage, fileStore }, fileUris) {
   const results = await Promise.allSettled(
     fileUris.map((fileUri) => fileStore.deleteFile(fileUri)),
   );
   const deletedUris = fileUris.filter((_, index) => results[index].status === 'fulfilled');
-  if (deletedUris.length > 0) {
-    await storage.pendingFileDeletions.deleteMany(deletedUris);
-  }
+  if (deletedUris.length > 0) await storage.pendingFileDeletions.deleteMany(deletedUris);
 }
 
 /**
@@ -14,7 +14,7 @@ async function deleteFilesAndRecords({ storage, fileStore }, fileUris) {
  * that is being added has such a record too.
  */
 export async function deletePendingFiles(adapters, fileUris) {
-  await Promise.allSettled([deleteFilesAndRecords(adapters, fileUris)]);
+  await ignoreRejection(deleteFilesAndRecords(adapters, fileUris));
 }
 
 export async function listPendingFileUris(storage) {

@@ -1,4 +1,4 @@
-import { AppError, assertValid, ERROR_CODES } from '../domain/errors';
+import { AppError, assertValid, ERROR_CODES, ignoreRejection } from '../domain/errors';
 import { MAX_PHOTO_COUNT, validateCaption } from '../domain/project';
 import { findNextPhotoId } from '../domain/projectRecord';
 import { addMissingFlag, deletePendingFiles } from './photoFileService';
@@ -40,7 +40,7 @@ async function savePhoto(adapters, projectId, pickedPhoto) {
   const takenAt = pickedPhoto.takenAt ?? new Date().toISOString();
   const photo = { id, projectId, fileUri, caption: '', takenAt, widthPx, heightPx };
   try {
-    // If the app dies before the row is inserted, this record lets start-up delete the file.
+    // If the process exits before the row is inserted, this record lets start-up delete the file.
     await storage.pendingFileDeletions.put({ fileUri });
     await fileStore.importFile(uri, fileUri);
     await storage.runTransaction((transaction) => insertPhoto(transaction, photo));
@@ -61,7 +61,7 @@ async function savePhotos(adapters, { projectId, pickedPhotos, onProgress }) {
   for (const [index, pickedPhoto] of pickedPhotos.entries()) {
     await savePhoto(adapters, projectId, pickedPhoto).catch((error) => errors.push(error));
     // The picker's copy holds GPS data. If this fails, start-up clears the cache.
-    await Promise.allSettled([adapters.photoSource.deleteCachedFile(pickedPhoto.uri)]);
+    await ignoreRejection(adapters.photoSource.deleteCachedFile(pickedPhoto.uri));
     onProgress?.({ completedCount: index + 1, totalCount });
   }
   return {
@@ -75,7 +75,7 @@ async function savePhotos(adapters, { projectId, pickedPhotos, onProgress }) {
 
 // A stale record is harmless: recovery finds no photo for it, and deletes it.
 async function deletePendingPick({ storage }) {
-  await Promise.allSettled([storage.pendingPhotoPick.delete()]);
+  await ignoreRejection(storage.pendingPhotoPick.delete());
 }
 
 /**
@@ -87,9 +87,7 @@ export async function addPhotos(adapters, { projectId, source, onProgress }) {
   const { storage, photoSource } = adapters;
   const maxCount = await countRemainingPhotos(storage, projectId);
   // The picker would read a limit of 0 as unlimited.
-  if (maxCount <= 0) {
-    return { ...EMPTY_RESULT, status: 'limitReached' };
-  }
+  if (maxCount <= 0) return { ...EMPTY_RESULT, status: 'limitReached' };
   await storage.pendingPhotoPick.put({ projectId });
   try {
     const pick = await photoSource.pickPhotos({ source, maxCount });
@@ -107,9 +105,7 @@ export async function addPhotos(adapters, { projectId, source, onProgress }) {
  */
 export async function recoverPendingPhoto(adapters) {
   const pendingPick = await adapters.storage.pendingPhotoPick.get();
-  if (!pendingPick) {
-    return null;
-  }
+  if (!pendingPick) return null;
   const { projectId } = pendingPick;
   try {
     const pickedPhotos = await adapters.photoSource.consumePendingPhotos();

@@ -32,9 +32,7 @@ export function listMeasuredProjects({ storage }, { materialId, structureId }) {
 
 export async function requireRecord(store, id) {
   const record = await store.get(id);
-  if (!record) {
-    throw new AppError(ERROR_CODES.notFound, `No record with id: ${id}`);
-  }
+  if (!record) throw new AppError(ERROR_CODES.notFound, `No record with id: ${id}`);
   return record;
 }
 
@@ -42,9 +40,7 @@ export async function updateProjectInTransaction(transaction, projectId, applyCh
   const now = new Date();
   const project = await requireRecord(transaction.projects, projectId);
   const changedProject = applyChange(project, now);
-  if (changedProject === project) {
-    return project;
-  }
+  if (changedProject === project) return project;
   const updatedProject = { ...changedProject, updatedAt: now.toISOString() };
   await transaction.projects.put(updatedProject);
   return updatedProject;

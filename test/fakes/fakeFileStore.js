@@ -9,9 +9,7 @@ export function createFakeFileStore() {
   let writeError = null;
 
   function throwIfFailing() {
-    if (writeError) {
-      throw writeError;
-    }
+    if (writeError) throw writeError;
   }
 
   return {

@@ -32,15 +32,9 @@ export function createFakePhotoSource() {
 
   async function pickPhotos({ source, maxCount }) {
     calls.push({ source, maxCount });
-    if (failures.pickError) {
-      throw failures.pickError;
-    }
-    if (failures.denials[source]) {
-      return failures.denials[source];
-    }
-    if (selectionCount === 0) {
-      return { status: 'cancelled' };
-    }
+    if (failures.pickError) throw failures.pickError;
+    if (failures.denials[source]) return failures.denials[source];
+    if (selectionCount === 0) return { status: 'cancelled' };
     return {
       status: 'picked',
       photos: createPickedPhotos(source === 'camera' ? 1 : selectionCount),
@@ -49,9 +43,7 @@ export function createFakePhotoSource() {
 
   async function compressPhoto(sourceUri) {
     const error = failures.photoErrors[batchIndexByUri.get(sourceUri)];
-    if (error) {
-      throw error;
-    }
+    if (error) throw error;
     const uri = sourceUri.replace('picked', 'compressed');
     cachedUris.add(uri);
     return { uri, widthPx: 2048, heightPx: 1536 };

@@ -26,9 +26,7 @@ export function createInMemoryStorage() {
   let queueTail = Promise.resolve();
 
   function throwIfFailing(accessType) {
-    if (failures.has(accessType)) {
-      throw failures.get(accessType);
-    }
+    if (failures.has(accessType)) throw failures.get(accessType);
   }
 
   function enqueueTask(task) {

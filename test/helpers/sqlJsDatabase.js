@@ -27,9 +27,7 @@ export async function createSqlJsDatabase(initialBytes) {
 
   // sql.js deletes the file on close, so only the effect on uncommitted work is reproduced.
   function closeConnection() {
-    if (isInTransaction()) {
-      database.exec('ROLLBACK');
-    }
+    if (isInTransaction()) database.exec('ROLLBACK');
   }
 
   async function openDatabase() {

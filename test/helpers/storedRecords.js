@@ -17,10 +17,6 @@ export async function listAllRecords(storage) {
   return Object.fromEntries(await Promise.all(entries));
 }
 
-export function listIds(records) {
-  return records.map(({ id }) => id);
-}
-
 /** Stores `project-1` with `photo-1` (the cover) to `photo-<photoCount>`, and their files. */
 export async function seedProject({ storage, fileStore }, { photoCount = 0, ...overrides } = {}) {
   const coverPhotoId = photoCount > 0 ? 'photo-1' : null;

@@ -10,9 +10,9 @@ import {
 } from '../../src/domain/descriptions/design';
 import { describeFix } from '../../src/domain/descriptions/fixes';
 import {
-  describeSoakRange,
   describeWeightRange,
   formatQuantity,
+  formatSoakRange,
 } from '../../src/domain/descriptions/quantities';
 import { explainResult } from '../../src/domain/descriptions/results';
 import { describeWarning } from '../../src/domain/descriptions/warnings';
@@ -148,7 +148,7 @@ it.each([
   [{ min: 2, max: 2 }, '2 h'],
   [{ min: 288, max: 336 }, '12–14 days'],
 ])('formats soakHourRange %j as %j', (range, expected) => {
-  expect(formatQuantity(describeSoakRange(range))).toBe(expected);
+  expect(formatSoakRange(range)).toBe(expected);
 });
 
 it.each(['bow', 'side-pair'])('links every cutting row to a term with handleId %s', (handleId) => {

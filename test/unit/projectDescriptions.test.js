@@ -1,4 +1,5 @@
-import { formatCalendarDate, summarizeWarnings } from '../../src/domain/descriptions/project';
+import { formatCalendarDate } from '../../src/domain/descriptions/times';
+import { summarizeWarnings } from '../../src/domain/descriptions/warnings';
 import { DEFAULT_DESIGN } from '../../src/domain/design';
 import { runInTimeZone } from '../helpers/timeZone';
 

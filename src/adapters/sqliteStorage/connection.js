@@ -1,4 +1,4 @@
-import { AppError, ERROR_CODES } from '../../domain/errors';
+import { AppError, ERROR_CODES, ignoreRejection } from '../../domain/errors';
 import { MIGRATIONS } from './migrations';
 
 const SCHEMA_VERSION = MIGRATIONS[MIGRATIONS.length - 1].version;
@@ -12,9 +12,7 @@ function translateError(error) {
 
 // SQLite rolls back by itself after some errors, and ROLLBACK then fails.
 async function rollBackIfActive(database) {
-  if (await database.isInTransactionAsync()) {
-    await database.execAsync('ROLLBACK');
-  }
+  if (await database.isInTransactionAsync()) await database.execAsync('ROLLBACK');
 }
 
 async function configureAndMigrate(database) {
@@ -54,16 +52,14 @@ export function createConnection(openDatabase) {
   let database = null;
   let queueTail = Promise.resolve();
 
-  // Closing rolls back an open transaction. The caller reports the error that led here.
+  // Closing rolls back an open transaction. The caller rethrows the original error.
   async function discardDatabase() {
-    await Promise.allSettled([database.closeAsync()]);
+    await ignoreRejection(database.closeAsync());
     database = null;
   }
 
   async function ensureOpen() {
-    if (database) {
-      return;
-    }
+    if (database) return;
     database = await openDatabase();
     try {
       await configureAndMigrate(database);
@@ -78,7 +74,7 @@ export function createConnection(openDatabase) {
       .then(ensureOpen)
       .then(() => task(database))
       .catch((error) => Promise.reject(translateError(error)));
-    queueTail = Promise.allSettled([result]);
+    queueTail = ignoreRejection(result);
     return result;
   }
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { findTechnique } from '../../content/techniques';
-import { findFigure } from '../../domain/diagrams/diagramLookup';
+import { findFigure } from '../../domain/diagrams/figures/figureLookup';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { DiagramCanvas } from './DiagramCanvas';

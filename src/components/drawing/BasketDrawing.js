@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { BasketSvg } from './BasketSvg';
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
+import { describeBasketDrawing } from '../../domain/descriptions/drawing';
 import { areDesignsEqual } from '../../domain/design';
-import { describeBasketDrawing } from '../../domain/drawing/basketDescription';
 import { LABEL_METRICS, layOutDimensions } from '../../domain/drawing/dimensionLines';
 import { fontFamilies } from '../../styles/typography';
+import { BasketSvg } from './BasketSvg';
 
 function arePropsEqual(previous, next) {
   return (

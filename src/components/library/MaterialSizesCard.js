@@ -1,11 +1,7 @@
-import { describeSoakRange, formatQuantity } from '../../domain/descriptions/quantities';
+import { formatDuration } from '../../domain/descriptions/quantities';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { RodSizeTable } from './RodSizeTable';
-
-function formatHours(hours) {
-  return formatQuantity(describeSoakRange({ min: hours, max: hours }));
-}
 
 export function MaterialSizesCard({ material, units }) {
   const isSoaked = material.soakHourRangeBySizeId !== null;
@@ -14,7 +10,7 @@ export function MaterialSizesCard({ material, units }) {
       <RodSizeTable material={material} units={units} />
       <Text color="textSecondary">
         {isSoaked
-          ? `Test from the shorter time: cold water and old stock take longer. Then mellow for ${formatHours(material.mellowHours)} and weave within ${formatHours(material.shelfLifeHours)}.`
+          ? `Test from the shorter time: cold water and old stock take longer. Then mellow for ${formatDuration(material.mellowHours)} and weave within ${formatDuration(material.shelfLifeHours)}.`
           : 'Do not soak it. Weave it fresh, within about eight weeks of cutting.'}
       </Text>
     </Card>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { ROD_SIZES } from '../../content/rodSizes';
 import { createStylesHook } from '../../context/AppearanceContext';
-import { describeSoakRange, formatQuantity } from '../../domain/descriptions/quantities';
+import { formatSoakRange } from '../../domain/descriptions/quantities';
 import { formatLength } from '../../domain/length';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/metrics';
@@ -16,7 +16,7 @@ function listColumns({ soakHourRangeBySizeId }, units) {
   ];
   if (!soakHourRangeBySizeId) return columns;
 
-  const formatSoak = ({ id }) => formatQuantity(describeSoakRange(soakHourRangeBySizeId[id]));
+  const formatSoak = ({ id }) => formatSoakRange(soakHourRangeBySizeId[id]);
   return [...columns, { title: 'Soak', flex: 6, formatCell: formatSoak }];
 }
 

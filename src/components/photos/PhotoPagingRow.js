@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
-import { formatTakenAt } from '../../domain/descriptions/photos';
+import { formatTimestamp } from '../../domain/descriptions/times';
 import { radii, spacing } from '../../styles/metrics';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -19,7 +19,7 @@ export function PhotoPagingRow({ photos, index, onChangeIndex }) {
         style={styles.button}
       />
       <Text preset="label" color="textSecondary" isCentered style={styles.date}>
-        {formatTakenAt(photos[index].takenAt)}
+        {formatTimestamp(photos[index].takenAt)}
       </Text>
       <IconButton
         icon="forward"

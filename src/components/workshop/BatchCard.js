@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getRodSize } from '../../content/rodSizes';
-import { describeSoakRange, formatQuantity } from '../../domain/descriptions/quantities';
+import { formatSoakRange } from '../../domain/descriptions/quantities';
 import { listBatchSteps } from '../../domain/descriptions/soak';
 import { formatCount } from '../../domain/text';
 import { spacing } from '../../styles/metrics';
@@ -51,7 +51,7 @@ const PHASES = {
 export function BatchCard({ batch, rodCount, now, onChange, onEdit }) {
   const { label, tone, actions } = PHASES[batch.phase];
   const sizeLabel = getRodSize(batch.sizeId).label;
-  const soakTime = formatQuantity(describeSoakRange(batch.soakHourRange));
+  const soakTime = formatSoakRange(batch.soakHourRange);
 
   return (
     <Card>

@@ -1,5 +1,5 @@
 import { getMaterial } from '../../content/library';
-import { describeSoakRange } from '../../domain/descriptions/quantities';
+import { describeDuration } from '../../domain/descriptions/quantities';
 import { describeSoakSummary } from '../../domain/descriptions/soak';
 import { buildSoakState } from '../../domain/soakState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -13,10 +13,6 @@ import { UnusedBatchBanners } from './UnusedBatchBanners';
 import { WeaveTimeCard } from './WeaveTimeCard';
 
 const TERM_IDS = ['soaking', 'bend-test', 'mellowing', 'over-soaking'];
-
-function describeHours(hours) {
-  return describeSoakRange({ min: hours, max: hours });
-}
 
 export function SoakPlan({
   project,
@@ -37,8 +33,8 @@ export function SoakPlan({
     <>
       <SummaryPanel overline={material.name} title={text} subtitle={advice}>
         <StatTile label="Rods" value={totalRodCount} />
-        <StatTile label="Mellow" {...describeHours(material.mellowHours)} />
-        <StatTile label="Then keep" {...describeHours(material.shelfLifeHours)} />
+        <StatTile label="Mellow" {...describeDuration(material.mellowHours)} />
+        <StatTile label="Then keep" {...describeDuration(material.shelfLifeHours)} />
       </SummaryPanel>
       <UnusedBatchBanners project={project} batches={state.batches} />
       <WeaveTimeCard

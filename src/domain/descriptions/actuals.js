@@ -4,8 +4,8 @@ import { calculateActualRatio, calculatePlannedFigures } from '../actuals';
 import { formatExpectedLength, formatLength } from '../length';
 import { formatCount } from '../text';
 
-const HEIGHT_WORDS = { lower: 'shorter', higher: 'taller' };
-const ROD_WORDS = { lower: 'fewer', higher: 'more' };
+const HEIGHT_COMPARATIVES = { lower: 'shorter', higher: 'taller' };
+const ROD_COMPARATIVES = { lower: 'fewer', higher: 'more' };
 
 /** For example "8% shorter". Returns null if ratio rounds to no difference. */
 function describeRatio(ratio, { lower, higher }) {
@@ -18,7 +18,8 @@ export function formatHours(hours) {
   const totalMinutes = Math.max(1, Math.round(hours * minutesInHour));
   const wholeHours = Math.floor(totalMinutes / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
-  return [wholeHours && `${wholeHours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+  if (wholeHours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${wholeHours} h` : `${wholeHours} h ${minutes} min`;
 }
 
 /** Rows of { label, planned, actual, difference }, with null for whatever is absent. */
@@ -26,20 +27,25 @@ export function listActualComparisons(project, units) {
   const plannedFigures = calculatePlannedFigures(project);
   const { actuals } = project;
 
-  function compareField(field, formatValue, words) {
+  function compareField(field, formatValue, comparatives) {
     const ratio = calculateActualRatio(project, field);
+    const planned = formatValue(plannedFigures[field]);
+    if (ratio === null) return { planned, actual: null, difference: null };
     return {
-      planned: formatValue(plannedFigures[field]),
-      actual: ratio && formatValue(actuals[field]),
-      difference: ratio && (describeRatio(ratio, words) ?? 'as planned'),
+      planned,
+      actual: formatValue(actuals[field]),
+      difference: describeRatio(ratio, comparatives) ?? 'as planned',
     };
   }
 
   const formatHeight = (heightMm) => formatLength(heightMm, units);
   const workTime = actuals?.workHours ? formatHours(actuals.workHours) : null;
   return [
-    { label: 'Siding height', ...compareField('sidingHeightMm', formatHeight, HEIGHT_WORDS) },
-    { label: 'Siding rods', ...compareField('sidingRodCount', String, ROD_WORDS) },
+    {
+      label: 'Siding height',
+      ...compareField('sidingHeightMm', formatHeight, HEIGHT_COMPARATIVES),
+    },
+    { label: 'Siding rods', ...compareField('sidingRodCount', String, ROD_COMPARATIVES) },
     { label: 'Hours of work', planned: null, actual: workTime, difference: null },
   ];
 }
@@ -49,7 +55,7 @@ function describeSample(sampleCount) {
 }
 
 function describeHeightCalibration({ ratio, sampleCount }, heightMm, units) {
-  const difference = describeRatio(ratio, HEIGHT_WORDS);
+  const difference = describeRatio(ratio, HEIGHT_COMPARATIVES);
   const outcome = difference
     ? `${difference}: expect about ${formatExpectedLength(heightMm * ratio, units)}`
     : 'at the planned height';
@@ -57,7 +63,7 @@ function describeHeightCalibration({ ratio, sampleCount }, heightMm, units) {
 }
 
 function describeRodCalibration({ ratio, sampleCount }, weaverRods) {
-  const difference = describeRatio(ratio, ROD_WORDS);
+  const difference = describeRatio(ratio, ROD_COMPARATIVES);
   const expectedRods = formatCount(Math.max(1, Math.round(weaverRods * ratio)), 'rod');
   const outcome = difference
     ? `${difference} siding rods: expect about ${expectedRods} a basket`

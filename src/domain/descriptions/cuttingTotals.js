@@ -1,11 +1,17 @@
 import { findSoakHourRange } from '../../content/library';
 import { getRodSize } from '../../content/rodSizes';
-import { formatApproximateLength, formatLength } from '../length';
+import { formatApproximateLength } from '../length';
 import { formatCount } from '../text';
-import { describeSoakRange, describeWeightRange, formatQuantity } from './quantities';
+import {
+  describeButtDiameter,
+  describeSoakRange,
+  describeWeightRange,
+  formatQuantity,
+  formatSoakRange,
+} from './quantities';
 
 function describeLengths(sizeIds) {
-  const lengthsFt = sizeIds.map((sizeId) => parseInt(getRodSize(sizeId).label, 10));
+  const lengthsFt = sizeIds.map((sizeId) => getRodSize(sizeId).lengthFt);
   return {
     label: sizeIds.length === 1 ? 'Length' : 'Lengths',
     value: lengthsFt.join(', '),
@@ -34,15 +40,13 @@ export function listCuttingFigures({ sizeTotals, weightKgRange }, materialId, un
 
 /** One line of the order as { label, value, note }. */
 export function describeSizeTotal({ sizeId, rodCount, weightKgRange }, materialId, units) {
-  const { label, buttDiameterMm } = getRodSize(sizeId);
+  const size = getRodSize(sizeId);
   const soakHourRange = findSoakHourRange(materialId, sizeId);
-  const thickness = `About ${formatLength(buttDiameterMm, units)} at the butt`;
+  const thickness = describeButtDiameter(size, units);
   return {
-    label: `${formatCount(rodCount, 'rod')} of ${label}`,
+    label: `${formatCount(rodCount, 'rod')} of ${size.label}`,
     value: weightKgRange ? formatQuantity(describeWeightRange(weightKgRange, units)) : 'Cut fresh',
-    note: soakHourRange
-      ? `${thickness}, soak ${formatQuantity(describeSoakRange(soakHourRange))}`
-      : thickness,
+    note: soakHourRange ? `${thickness}, soak ${formatSoakRange(soakHourRange)}` : thickness,
   };
 }
 

@@ -23,7 +23,7 @@ function describeWaleRounds(roundCount) {
 }
 
 /** For example "300 × 200 mm". */
-export function describeBaseSize(design, units) {
+export function formatLengthByWidth(design, units) {
   const { baseLengthMm, baseWidthMm } = calculateBaseSize(design);
   const length = formatLengthValue(Math.round(baseLengthMm), units);
   return `${length} × ${formatLength(Math.round(baseWidthMm), units)}`;
@@ -68,7 +68,7 @@ export function listDesignSettings(design, units) {
     { label: 'Material', value: findLibraryEntry(design.materialId)?.name ?? UNKNOWN_NAME },
     { label: 'Base diameter', value: formatLength(design.diameterMm, units) },
     ...(hasProportions
-      ? [{ label: 'Length × width', value: describeBaseSize(design, units) }]
+      ? [{ label: 'Length × width', value: formatLengthByWidth(design, units) }]
       : []),
     { label: 'Rim diameter', value: formatLength(design.diameterMm + design.flareMm, units) },
     { label: 'Stakes', value: String(design.stakes) },
@@ -81,4 +81,15 @@ export function listDesignSettings(design, units) {
     { label: 'Border', value: findName(BORDERS, design.borderId) },
     { label: 'Handle', value: findName(HANDLES, design.handleId) },
   ];
+}
+
+/** The diameter of a circular base, and the length by the width of any other. */
+export function formatBaseSize(design, units) {
+  const { baseLengthMm, baseWidthMm } = calculateBaseSize(design);
+  const isCircular = design.form !== 'square' && baseLengthMm === baseWidthMm;
+  return isCircular ? formatLength(design.diameterMm, units) : formatLengthByWidth(design, units);
+}
+
+export function formatRimSize(design, units) {
+  return formatBaseSize({ ...design, diameterMm: design.diameterMm + design.flareMm }, units);
 }

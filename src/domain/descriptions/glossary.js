@@ -7,7 +7,7 @@ const TERM_GROUPS = Object.fromEntries(
   [...TERM_CATEGORIES, ...TERM_TOPICS].map((group) => [group.id, group]),
 );
 
-/** The topic comes first. A term with a topic is only filed under its category: randing is no wale. */
+/** If topic is set, category is only a grouping and not the type of the term. */
 export function listTermLabels({ topic, category }) {
   const { name, pluralName } = TERM_GROUPS[category];
   return topic ? [TERM_GROUPS[topic].name, `Filed under ${pluralName}`] : [name];

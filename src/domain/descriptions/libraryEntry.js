@@ -5,7 +5,7 @@ import { calculateRoundHeight } from '../dimensions';
 import { formatLength } from '../length';
 import { calculateSpacingLimits } from '../spacing';
 import { formatCount } from '../text';
-import { describeSoakRange, formatQuantity } from './quantities';
+import { formatSoakRange } from './quantities';
 
 export const KIND_NAMES = { structure: 'Structure', material: 'Material' };
 
@@ -77,13 +77,11 @@ export function listEntryParameters(entry, units) {
     : listMaterialParameters(entry, units);
 }
 
-/** The one figure that best tells an entry from the others of its kind. */
+/** The parameter that best distinguishes entry from the others of its kind. */
 export function describeKeyFigure(entry) {
   if (entry.kind === 'structure') return `${formatCount(entry.strandsPerStroke, 'rod')} at work`;
 
   const { id, label } = getRodSize(entry.standardSizeId);
   const soakHourRange = findSoakHourRange(entry.id, id);
-  return soakHourRange
-    ? `${label}, soak ${formatQuantity(describeSoakRange(soakHourRange))}`
-    : `${label}, no soak`;
+  return soakHourRange ? `${label}, soak ${formatSoakRange(soakHourRange)}` : `${label}, no soak`;
 }

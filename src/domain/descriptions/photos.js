@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-
 import { ERROR_CODES } from '../errors';
 import { MAX_PHOTO_COUNT } from '../project';
 import { formatCount } from '../text';
@@ -61,8 +59,4 @@ export function describePhotoPosition(index, photoCount) {
 /** Returns a screen reader label: `name`, then the photo's state and caption. */
 export function buildPhotoLabel(name, { isMissing, caption }) {
   return [name, isMissing && 'missing', caption.trim()].filter(Boolean).join(', ');
-}
-
-export function formatTakenAt(takenAt) {
-  return format(new Date(takenAt), 'd MMMM yyyy, HH:mm');
 }

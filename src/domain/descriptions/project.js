@@ -1,12 +1,7 @@
-import { format } from 'date-fns/format';
-
-import { parseCalendarDate } from '../calendarDate';
 import { isKnownDesign } from '../design';
 import { PROJECT_STATUSES } from '../projectStatus';
 import { isSoakRequired } from '../soakSchedule';
-import { formatCount } from '../text';
 import { describeWeave } from './design';
-import { describeWarning } from './warnings';
 
 const NEXT_STATUSES = {
   planned: { status: 'soaking', label: 'Start soaking' },
@@ -35,21 +30,4 @@ export function describeStatusChangeLoss({ finishedAt, soak }) {
 /** For example "French randing in buff willow". */
 export function describeProject(project) {
   return `${describeWeave(project)} in ${project.cuttingList.materialName}`;
-}
-
-export function formatCalendarDate(calendarDate) {
-  return format(parseCalendarDate(calendarDate), 'd MMMM yyyy');
-}
-
-/** Returns the { label, tone } of a short badge, such as "Buckle +1". */
-export function summarizeWarnings(warningCodes, design, units) {
-  if (warningCodes.length === 0) return { label: 'No warnings', tone: 'primary' };
-
-  const severeWarning = warningCodes
-    .map((code) => describeWarning(code, design, units))
-    .find(({ tone }) => tone === 'warning');
-  if (!severeWarning) return { label: formatCount(warningCodes.length, 'note'), tone: 'info' };
-
-  const suffix = warningCodes.length > 1 ? ` +${warningCodes.length - 1}` : '';
-  return { label: `${severeWarning.title}${suffix}`, tone: 'warning' };
 }

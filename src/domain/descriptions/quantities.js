@@ -1,3 +1,4 @@
+import { formatLength } from '../length';
 import { formatQuarters, roundToTenth } from '../numbers';
 import { formatRange } from '../text';
 
@@ -24,6 +25,22 @@ export function describeSoakRange(soakHourRange) {
   return { value: formatRange(soakHourRange, formatDays), unit: 'days' };
 }
 
+export function describeDuration(hours) {
+  return describeSoakRange({ min: hours, max: hours });
+}
+
 export function formatQuantity({ value, unit }) {
   return `${value} ${unit}`;
+}
+
+export function formatSoakRange(soakHourRange) {
+  return formatQuantity(describeSoakRange(soakHourRange));
+}
+
+export function formatDuration(hours) {
+  return formatQuantity(describeDuration(hours));
+}
+
+export function describeButtDiameter({ buttDiameterMm }, units) {
+  return `About ${formatLength(buttDiameterMm, units)} at the butt`;
 }

@@ -9,39 +9,39 @@ const FRESH_MATERIAL_STEP = {
   isOverdue: false,
 };
 
-// rods is the noun phrase for the batch. formatBriefly and formatFully each format an instant.
+// rods is the noun phrase for the batch. formatShortTime and formatFullTime each format an instant.
 const PHASE_DESCRIBERS = {
-  scheduled: ({ soakAt }, { rods, formatBriefly, formatFully }) => ({
-    text: `Soak the ${rods} from ${formatBriefly(soakAt)}`,
-    advice: `Have them sorted and tied, ready to go under at ${formatFully(soakAt)}.`,
+  scheduled: ({ soakAt }, { rods, formatShortTime, formatFullTime }) => ({
+    text: `Soak the ${rods} from ${formatShortTime(soakAt)}`,
+    advice: `Have them sorted and tied, ready to go under at ${formatFullTime(soakAt)}.`,
   }),
-  due: ({ usableAt }, { rods, formatFully }) => ({
+  due: ({ usableAt }, { rods, formatFullTime }) => ({
     text: `Put the ${rods} in the water`,
-    advice: `They need to go in now for weaving at ${formatFully(usableAt)}.`,
+    advice: `They need to go in now for weaving at ${formatFullTime(usableAt)}.`,
   }),
-  soaking: ({ soakAt, bendTestAt }, { rods, formatBriefly, formatFully }) => ({
-    text: `Test the ${rods} from ${formatBriefly(bendTestAt)}`,
-    advice: `They went in at ${formatFully(soakAt)}. Cold water and old stock take longer.`,
+  soaking: ({ soakAt, bendTestAt }, { rods, formatShortTime, formatFullTime }) => ({
+    text: `Test the ${rods} from ${formatShortTime(bendTestAt)}`,
+    advice: `They went in at ${formatFullTime(soakAt)}. Cold water and old stock take longer.`,
   }),
   testing: (_batch, { rods }) => ({
     text: `Test the ${rods} now`,
     advice: 'If a butt bends to a right angle without cracking, take them out to mellow.',
   }),
-  overSoaked: ({ soakAt }, { rods, formatFully }) => ({
+  overSoaked: ({ soakAt }, { rods, formatFullTime }) => ({
     text: `The ${rods} have soaked too long`,
-    advice: `They went in at ${formatFully(soakAt)}. Take them out now, or record when you did.`,
+    advice: `They went in at ${formatFullTime(soakAt)}. Take them out now, or record when you did.`,
   }),
-  mellowing: ({ usableAt }, { formatBriefly }) => ({
-    text: `Mellowing until ${formatBriefly(usableAt)}`,
+  mellowing: ({ usableAt }, { formatShortTime }) => ({
+    text: `Mellowing until ${formatShortTime(usableAt)}`,
     advice: 'Keep the rods wrapped in a damp cloth, somewhere cool.',
   }),
-  usable: ({ useByAt }, { rods, formatBriefly }) => ({
-    text: `Use the ${rods} by ${formatBriefly(useByAt)}`,
+  usable: ({ useByAt }, { rods, formatShortTime }) => ({
+    text: `Use the ${rods} by ${formatShortTime(useByAt)}`,
     advice: 'They have mellowed. Keep them covered, and take out a few at a time.',
   }),
-  expired: ({ useByAt }, { rods, formatFully }) => ({
+  expired: ({ useByAt }, { rods, formatFullTime }) => ({
     text: `The ${rods} have waited too long`,
-    advice: `They were best used by ${formatFully(useByAt)}. Dry them right out, then soak again.`,
+    advice: `They were best used by ${formatFullTime(useByAt)}. Dry them right out, then soak again.`,
   }),
 };
 
@@ -49,8 +49,8 @@ function describeUrgentBatch(batches, now) {
   const batch = findMostUrgentBatch(batches);
   const description = PHASE_DESCRIBERS[batch.phase](batch, {
     rods: batches.length > 1 ? `${getRodSize(batch.sizeId).label} rods` : 'rods',
-    formatBriefly: (date) => formatApproximateTime(date, now),
-    formatFully: (date) => formatRelativeTime(date, now),
+    formatShortTime: (date) => formatApproximateTime(date, now),
+    formatFullTime: (date) => formatRelativeTime(date, now),
   });
   return { ...description, isOverdue: isBatchOverdue(batch) };
 }

@@ -1,11 +1,22 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { parseCalendarDate } from '../calendarDate';
 
 const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
-const DAYS_PER_WEEK = 7;
+const FULL_DATE_PATTERN = 'd MMMM yyyy';
 
 export function formatClockTime(date) {
   return format(date, 'HH:mm');
+}
+
+export function formatCalendarDate(calendarDate) {
+  return format(parseCalendarDate(calendarDate), FULL_DATE_PATTERN);
+}
+
+export function formatTimestamp(isoTimestamp) {
+  const date = new Date(isoTimestamp);
+  return `${format(date, FULL_DATE_PATTERN)}, ${formatClockTime(date)}`;
 }
 
 function formatWithOptionalYear(date, pattern, now) {
@@ -21,7 +32,7 @@ export function formatShortDay(date, now) {
 export function formatRelativeDay(date, now) {
   const dayOffset = differenceInCalendarDays(date, now);
   if (RELATIVE_DAY_NAMES[dayOffset]) return RELATIVE_DAY_NAMES[dayOffset];
-  return dayOffset > 0 && dayOffset < DAYS_PER_WEEK
+  return dayOffset > 0 && dayOffset < daysInWeek
     ? format(date, 'EEEE')
     : formatWithOptionalYear(date, 'd MMMM', now);
 }
@@ -36,7 +47,7 @@ export function formatRelativeTime(date, now) {
   return `${formatClockTime(date)}${separator}${formatRelativeDay(date, now)}`;
 }
 
-/** "09:00 tomorrow", or only "Friday" once the time of day no longer matters. */
+/** "09:00 tomorrow", or only "Friday" for a date more than one calendar day from now. */
 export function formatApproximateTime(date, now) {
   return hasRelativeDayName(date, now)
     ? formatRelativeTime(date, now)

@@ -2,6 +2,7 @@ import { getStakeSize, getWeaverSize, isKnownDesign } from '../design';
 import { formatLength } from '../length';
 import { calculateSpacingLimits } from '../spacing';
 import { calculateRequiredLengths } from '../stakeLength';
+import { formatCount } from '../text';
 import { calculateMaxTrayHeight } from '../warnings';
 
 const WARNING_TEXTS = {
@@ -111,4 +112,17 @@ export function describeWarning(warningCode, design, units) {
   const formatReason = REASON_FORMATTERS[warningCode];
   if (!formatReason || !isKnownDesign(design)) return texts;
   return { ...texts, reason: formatReason(design, units) };
+}
+
+/** Returns the { label, tone } of a short badge, such as "Buckle +1". */
+export function summarizeWarnings(warningCodes, design, units) {
+  if (warningCodes.length === 0) return { label: 'No warnings', tone: 'primary' };
+
+  const severeWarning = warningCodes
+    .map((code) => describeWarning(code, design, units))
+    .find(({ tone }) => tone === 'warning');
+  if (!severeWarning) return { label: formatCount(warningCodes.length, 'note'), tone: 'info' };
+
+  const suffix = warningCodes.length > 1 ? ` +${warningCodes.length - 1}` : '';
+  return { label: `${severeWarning.title}${suffix}`, tone: 'warning' };
 }

@@ -2,7 +2,7 @@ import { getBorder } from '../../content/borders';
 import { getStructure } from '../../content/library';
 import { getRodSize } from '../../content/rodSizes';
 import { isSetWeavingActive } from '../design';
-import { calculateDimensions, WALE_STRUCTURE } from '../dimensions';
+import { calculateSidingHeight, calculateWaleHeight, WALE_STRUCTURE } from '../dimensions';
 import { formatExpectedLength } from '../length';
 import { formatCount } from '../text';
 import { describeCuttingRow } from './cuttingList';
@@ -117,8 +117,9 @@ const STAGE_DESCRIBERS = {
 };
 
 function listStageRods({ cuttingList }, stageId, units) {
-  if (stageId === 'border')
+  if (stageId === 'border') {
     return [{ quantity: 'No new rods', detail: 'The stakes make the border' }];
+  }
 
   const rowStages = stageId === 'base' ? ['baseSticks', 'baseWeavers'] : [stageId];
   return cuttingList.rows
@@ -137,8 +138,9 @@ export function describeStage(project, stageId, units) {
 /** For example "Siding, round 18 of 32" or "Border, stage 6 of 7". */
 export function describeStagePosition(stages, index) {
   const { id, roundCount, plannedRoundCount } = stages[index];
-  if (plannedRoundCount === null)
+  if (plannedRoundCount === null) {
     return `${STAGE_NAMES[id]}, stage ${index + 1} of ${stages.length}`;
+  }
   return roundCount === 0
     ? `${STAGE_NAMES[id]}, ${formatCount(plannedRoundCount, 'round')} to weave`
     : `${STAGE_NAMES[id]}, round ${roundCount} of ${plannedRoundCount}`;
@@ -154,12 +156,11 @@ export function describeFollowingStage(stages, index) {
 export function describeWovenHeight(design, { id, roundCount }, units) {
   if (roundCount === 0) return 'Mark the stake where each round starts';
 
-  const { upsettHeightMm: waleHeightMm, sidingHeightMm } = calculateDimensions({
-    ...design,
-    rounds: roundCount,
-    upsettRoundCount: roundCount,
-  });
-  const height = formatExpectedLength(id === 'siding' ? sidingHeightMm : waleHeightMm, units);
+  const heightMm =
+    id === 'siding'
+      ? calculateSidingHeight({ ...design, rounds: roundCount })
+      : calculateWaleHeight(design, roundCount);
+  const height = formatExpectedLength(heightMm, units);
   return `The ${STAGE_NAMES[id].toLowerCase()} should measure about ${height}`;
 }
 

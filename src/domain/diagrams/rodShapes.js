@@ -1,5 +1,5 @@
+import { groupConsecutive } from '../arrays';
 import { roundToTenth } from '../numbers';
-import { groupConsecutive } from './sequences';
 
 /*
  * A shape holds the props of one SVG path; its fill and stroke are keys of the diagram palette.
@@ -11,6 +11,8 @@ const TONE_COUNT = 7;
 const BEZIER_HANDLE_RATIO = 0.35;
 const WORKING_OUTLINE_WIDTH = 1.8;
 const WORKING_DASHES = [4, 3];
+const WORKING_DASH_WIDTH_RATIO = 0.26;
+const HIGHLIGHT_RATIOS = { width: 0.3, offset: 0.17 };
 // A piece's colour extends beyond its outline, which hides the join with the next piece.
 const JOIN_OVERLAP = 0.5;
 // Paints the thicker outline of a working piece above the other pieces in its layer.
@@ -81,10 +83,14 @@ function buildPiece(runs, rodEnds, { tone, width }) {
     ? {
         d: formatRuns(0),
         stroke: 'workingDash',
-        strokeWidth: width * 0.26,
+        strokeWidth: width * WORKING_DASH_WIDTH_RATIO,
         strokeDasharray: WORKING_DASHES,
       }
-    : { d: formatRuns(JOIN_OVERLAP, width * 0.17), stroke: 'highlight', strokeWidth: width * 0.3 };
+    : {
+        d: formatRuns(JOIN_OVERLAP, width * HIGHLIGHT_RATIOS.offset),
+        stroke: 'highlight',
+        strokeWidth: width * HIGHLIGHT_RATIOS.width,
+      };
   return {
     layer: isWorking ? layer + WORKING_LAYER_OFFSET : layer,
     shapes: [

@@ -1,8 +1,8 @@
+import { listIntegers } from '../arrays';
 import { buildPlaitNodes, PLAIT_RODS_PER_SPACE } from './geometry/plaitNodes';
 import { buildScallopNodes } from './geometry/scallopNodes';
 import { buildFrenchNodes, buildLevelNodes, buildTracNodes } from './geometry/stackedNodes';
 import { buildRodBorderNodes, buildTwistedNodes } from './geometry/twistedNodes';
-import { listIntegers } from './sequences';
 import { buildRodBorderSteps, buildScallopSteps, buildTracSteps } from './steps/borderSteps';
 import { traceRods } from './steps/moves';
 import { buildPlaitSteps } from './steps/plaitSteps';
@@ -28,6 +28,7 @@ const KIND_DEFAULTS = {
   isBorder: false,
   isBand: false,
 };
+// rodsPerSpace is the stake spacing in rod widths. countVisibleStakes sets the width of the window.
 const KINDS = {
   twisted: {
     buildSteps: buildTwistedSteps,
@@ -76,7 +77,7 @@ export function buildStrokeModel(technique) {
   };
 }
 
-/** The visible stakes follow the work to the right, as a maker turns the basket. */
+/** A window of stakeCount stakes, which shifts right to include the last stake passed. */
 export function listVisibleStakes({ steps, stakeCount, trailingStakeCount }, stepIndex) {
   const passedStakes = steps
     .slice(0, stepIndex + 1)

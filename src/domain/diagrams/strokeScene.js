@@ -1,26 +1,31 @@
+import { buildSolidBackground, buildWovenBackground } from './backgroundShapes';
 import { SIDE_LAYERS, STAKE_FOOT_HEIGHT } from './geometry/rodNodes';
 import {
   addTangentAngles,
   buildRodPieces,
   buildStraightRod,
-  mergePieces,
   formatCircle,
   formatPoint,
   getToneKey,
+  mergePieces,
   movePoint,
   OUTLINE_WIDTH,
 } from './rodShapes';
 import { createStakeRod } from './steps/borderSteps';
 import { SCENE_WIDTH } from './strokeLayout';
 import { listVisibleStakes, locateRods } from './strokeModel';
-import { buildSolidGround, buildWovenGround } from './groundShapes';
 
-const GROUND_ROW_COUNT = 4;
+const BACKGROUND_ROW_COUNT = 4;
+const BACKGROUND_ROW_RATIO = 0.75;
 const TOPMOST_LAYER = 100;
 const ARROW = { gap: 2.5, length: 9, maxHalfWidth: 5.5 };
 const ROD_TAG_RADIUS = 9;
 const STAKE_TAG_RADIUS = 11;
-const TEXT_INSET = 12;
+// Ratios of rodWidth.
+const RADIUS_RATIOS = { tip: 0.6, crossSection: 0.62, pith: 0.16 };
+const TEXT_INSETS = { x: 12, y: 14 };
+// Distances below layout.topHeadingY.
+const TOP_VIEW_OFFSETS = { heading: 6, guides: 20 };
 
 function buildArrow(tip, tipRadius) {
   const halfWidth = Math.min(tipRadius, ARROW.maxHalfWidth);
@@ -44,7 +49,9 @@ function drawRod({ rod, end, isWorking }, points, rodWidth) {
   const tip = addTangentAngles(points).at(-1);
   const hasTag = shouldTagRod({ rod, end, isWorking });
   const markers = [];
-  if (isWorking) markers.push(buildArrow(tip, hasTag ? ROD_TAG_RADIUS : rodWidth * 0.6));
+  if (isWorking) {
+    markers.push(buildArrow(tip, hasTag ? ROD_TAG_RADIUS : rodWidth * RADIUS_RATIOS.tip));
+  }
   if (hasTag) {
     const colors = isWorking
       ? { fill: 'working', stroke: 'working' }
@@ -77,12 +84,12 @@ function drawSideView({ rods, uprights, stakes, getX, rodWidth, layout }, { hasS
       { layer: SIDE_LAYERS.stake, tone, width: rodWidth },
     ),
   );
-  const buildGround = hasSolidBase ? buildSolidGround : buildWovenGround;
-  const ground = buildGround({
+  const buildBackground = hasSolidBase ? buildSolidBackground : buildWovenBackground;
+  const background = buildBackground({
     stakeXs: [stakes[0] - 1, ...stakes, stakes.at(-1) + 1].map(getX),
     topY: getY(0),
-    rowCount: GROUND_ROW_COUNT,
-    rowHeight: layout.rodPitch * 0.75,
+    rowCount: BACKGROUND_ROW_COUNT,
+    rowHeight: layout.rodPitch * BACKGROUND_ROW_RATIO,
     phase: stakes[0],
   });
   const projectNode = (node) => ({
@@ -92,7 +99,7 @@ function drawSideView({ rods, uprights, stakes, getX, rodWidth, layout }, { hasS
     layer: node.sideLayer,
   });
   return drawView(
-    [...uprightPieces, { layer: SIDE_LAYERS.ground, shapes: [ground] }],
+    [...uprightPieces, { layer: SIDE_LAYERS.background, shapes: [background] }],
     rods.map((trace) => drawRod(trace, trace.nodes.map(projectNode), rodWidth)),
   );
 }
@@ -103,12 +110,12 @@ function drawTopView({ rods, uprights, getX, rodWidth, layout }) {
     layer: TOPMOST_LAYER,
     shapes: [
       {
-        d: formatCircle({ x, y: getY(0) }, rodWidth * 0.62),
+        d: formatCircle({ x, y: getY(0) }, rodWidth * RADIUS_RATIOS.crossSection),
         fill: tone,
         stroke: 'outline',
         strokeWidth: OUTLINE_WIDTH,
       },
-      { d: formatCircle({ x, y: getY(0) }, rodWidth * 0.16), fill: 'outline' },
+      { d: formatCircle({ x, y: getY(0) }, rodWidth * RADIUS_RATIOS.pith), fill: 'outline' },
     ],
   }));
   const projectNodes = (nodes) =>
@@ -145,15 +152,16 @@ function drawAnnotations({ rods, stakes, getX, layout }) {
     .filter((stake) => workingStakes.includes(stake))
     .map((stake) => formatCircle({ x: getX(stake), y: numberY }, STAKE_TAG_RADIUS));
   const guides = stakes.map(
-    (stake) => `M${formatPoint({ x: getX(stake), y: topHeadingY + 20 })}V${Math.round(topOriginY)}`,
+    (stake) =>
+      `M${formatPoint({ x: getX(stake), y: topHeadingY + TOP_VIEW_OFFSETS.guides })}V${Math.round(topOriginY)}`,
   );
   const [left, right] = [
-    { x: TEXT_INSET, anchor: 'start', variant: 'note' },
-    { x: SCENE_WIDTH - TEXT_INSET, anchor: 'end', variant: 'note' },
+    { x: TEXT_INSETS.x, anchor: 'start', variant: 'note' },
+    { x: SCENE_WIDTH - TEXT_INSETS.x, anchor: 'end', variant: 'note' },
   ];
   return {
     shapes: [
-      { d: guides.join(''), stroke: 'groundOutline', strokeWidth: 1, strokeDasharray: [2, 3] },
+      { d: guides.join(''), stroke: 'backgroundOutline', strokeWidth: 1, strokeDasharray: [2, 3] },
       { d: rings.join(''), fill: 'ring', stroke: 'ringOutline', strokeWidth: 1.2 },
     ],
     labels: [
@@ -163,10 +171,10 @@ function drawAnnotations({ rods, stakes, getX, layout }) {
         y: numberY,
         variant: 'number',
       })),
-      { ...left, text: 'from the side', y: TEXT_INSET + 2 },
-      { ...left, text: 'from above', y: topHeadingY + 6 },
-      { ...right, text: 'inside', y: topHeadingY + 6 },
-      { ...right, text: 'outside, nearest you', y: height - TEXT_INSET - 2 },
+      { ...left, text: 'from the side', y: TEXT_INSETS.y },
+      { ...left, text: 'from above', y: topHeadingY + TOP_VIEW_OFFSETS.heading },
+      { ...right, text: 'inside', y: topHeadingY + TOP_VIEW_OFFSETS.heading },
+      { ...right, text: 'outside, nearest you', y: height - TEXT_INSETS.y },
     ],
   };
 }

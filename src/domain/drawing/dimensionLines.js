@@ -1,12 +1,12 @@
+import { formatBaseSize, formatRimSize } from '../descriptions/design';
+import { calculateSidingHeight } from '../dimensions';
+import { formatLength } from '../length';
+import { clampToRange } from '../numbers';
 import { createLine, joinSubpaths } from './pathData';
 import { measureBounds } from './sampling';
 import { createScene } from './scene';
 import { getStakeWidth } from './stakes';
 import { getRulingPoint } from './surface';
-import { describeBaseSize } from '../descriptions/design';
-import { calculateBaseSize, calculateSidingHeight } from '../dimensions';
-import { formatLength } from '../length';
-import { clampToRange } from '../numbers';
 
 export const LABEL_METRICS = { fontSize: 17, lineHeight: 18 };
 
@@ -39,16 +39,6 @@ function createLabel(text) {
 function positionLabel({ text, width, height }, left, centreY, maxBottom) {
   const top = clampToRange(centreY - height / 2, { min: 0, max: maxBottom - height });
   return { text, frame: { left, top, width, height } };
-}
-
-export function formatBaseSize(design, units) {
-  const { baseLengthMm, baseWidthMm } = calculateBaseSize(design);
-  const isCircular = design.form !== 'square' && baseLengthMm === baseWidthMm;
-  return isCircular ? formatLength(design.diameterMm, units) : describeBaseSize(design, units);
-}
-
-export function formatRimSize(design, units) {
-  return formatBaseSize({ ...design, diameterMm: design.diameterMm + design.flareMm }, units);
 }
 
 function measureSilhouette(scene) {

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useAdapters } from '../../context/AdaptersContext';
 import { useBenchActions } from '../../context/BenchDesignContext';
-import { deleteAllData } from '../../services/settingsService';
+import { deleteAllData } from '../../services/dataDeletionService';
 
 export function useDeleteAllData() {
   const adapters = useAdapters();

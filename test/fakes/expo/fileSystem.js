@@ -44,9 +44,7 @@ class Path {
   }
 
   delete() {
-    if (!this.exists) {
-      throw new Error('Unable to delete file or directory: path does not exist');
-    }
+    if (!this.exists) throw new Error('Unable to delete file or directory: path does not exist');
     disk.directoryUris.delete(this.uri);
     listFileUris()
       .filter((uri) => uri === this.uri || uri.startsWith(`${this.uri}/`))
@@ -56,9 +54,7 @@ class Path {
 
 export class Directory extends Path {
   create({ idempotent } = {}) {
-    if (this.exists && !idempotent) {
-      throw new Error(`File already exists: ${this.uri}`);
-    }
+    if (this.exists && !idempotent) throw new Error(`File already exists: ${this.uri}`);
     disk.directoryUris.add(this.uri);
   }
 }
@@ -77,9 +73,7 @@ export class File extends Path {
     if (!this.exists || !target.parentDirectory.exists || target.exists) {
       throw new Error(`Cannot move ${this.uri} to ${target.uri}`);
     }
-    if (disk.writeError) {
-      throw disk.writeError;
-    }
+    if (disk.writeError) throw disk.writeError;
     this.delete();
     writeFile(target.uri, bytes);
     this.uri = target.uri;

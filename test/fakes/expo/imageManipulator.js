@@ -24,9 +24,7 @@ function createSharedObject(members) {
 
 function createImage(size) {
   async function saveAsync({ format }) {
-    if (disk.writeError) {
-      throw disk.writeError;
-    }
+    if (disk.writeError) throw disk.writeError;
     const bytes = format === SaveFormat.JPEG ? JPEG_BYTES : [];
     writeFile(OUTPUT_URI, manipulator.shouldTruncateOutput ? bytes.slice(0, -1) : bytes);
     return { uri: OUTPUT_URI, ...size };
@@ -46,9 +44,7 @@ function createContext(sourceUri) {
       return this;
     },
     async renderAsync() {
-      if (!size) {
-        throw new Error(`Could not load the image: ${sourceUri}`);
-      }
+      if (!size) throw new Error(`Could not load the image: ${sourceUri}`);
       return createImage(size);
     },
   });

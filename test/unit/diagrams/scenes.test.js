@@ -4,11 +4,12 @@ import { GLOSSARY_TERMS } from '../../../src/content/glossary';
 import { STRUCTURES } from '../../../src/content/library';
 import { findTechnique } from '../../../src/content/techniques';
 import techniques from '../../../src/content/techniques.json';
-import { findFigure, hasDiagram } from '../../../src/domain/diagrams/diagramLookup';
+import { findFigure } from '../../../src/domain/diagrams/figures/figureLookup';
 import { calculateStrokeLayout } from '../../../src/domain/diagrams/strokeLayout';
 import { buildStrokeModel, locateRods } from '../../../src/domain/diagrams/strokeModel';
 import { buildStrokeScene } from '../../../src/domain/diagrams/strokeScene';
 import { DIAGRAM_COLORS } from '../../../src/styles/diagramColors';
+import { hasDiagram } from '../../helpers/hasDiagram';
 import { STROKE_TERM_IDS } from '../../helpers/strokeTermIds';
 
 const MAX_PATH_COUNT = 110;

@@ -1,4 +1,4 @@
-import { describeBasketDrawing } from '../../../src/domain/drawing/basketDescription';
+import { describeBasketDrawing } from '../../../src/domain/descriptions/drawing';
 import { layOutDimensions } from '../../../src/domain/drawing/dimensionLines';
 import { buildDesign } from '../../helpers/buildDesign';
 

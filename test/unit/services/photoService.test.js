@@ -1,3 +1,4 @@
+import { listIds } from '../../../src/domain/arrays';
 import {
   addPhotos,
   deletePhoto,
@@ -9,7 +10,7 @@ import {
 import { deleteProject, getProject } from '../../../src/services/projectService';
 import { loadStartupState } from '../../../src/services/startupService';
 import { createDiskFullError, createInjectedError } from '../../fakes/errors';
-import { createAdaptersWithProject, listIds } from '../../helpers/storedRecords';
+import { createAdaptersWithProject } from '../../helpers/storedRecords';
 
 const GALLERY_REQUEST = { projectId: 'project-1', source: 'gallery' };
 const CAMERA_REQUEST = { projectId: 'project-1', source: 'camera' };

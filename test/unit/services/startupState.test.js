@@ -1,8 +1,9 @@
 import { DEFAULT_DESIGN } from '../../../src/domain/design';
 import { saveBenchDesign } from '../../../src/services/benchService';
+import { deleteAllData } from '../../../src/services/dataDeletionService';
 import { saveProjectDraft } from '../../../src/services/draftService';
 import { listFavouriteTermIds, setFavourite } from '../../../src/services/favouriteService';
-import { deleteAllData, getSettings, updateSettings } from '../../../src/services/settingsService';
+import { getSettings, updateSettings } from '../../../src/services/settingsService';
 import { loadStartupState } from '../../../src/services/startupService';
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
 import { createDiskFullError } from '../../fakes/errors';

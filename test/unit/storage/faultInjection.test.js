@@ -1,11 +1,12 @@
 import { createStorageOnDatabase } from '../../../src/adapters/sqliteStorage/storage';
 import { DEFAULT_DESIGN } from '../../../src/domain/design';
 import { saveBenchDesign } from '../../../src/services/benchService';
+import { deleteAllData } from '../../../src/services/dataDeletionService';
 import { deleteProjectDraft, saveProjectDraft } from '../../../src/services/draftService';
 import { setFavourite } from '../../../src/services/favouriteService';
 import * as photoService from '../../../src/services/photoService';
 import * as projectService from '../../../src/services/projectService';
-import { deleteAllData, updateSettings } from '../../../src/services/settingsService';
+import { updateSettings } from '../../../src/services/settingsService';
 import { loadStartupState } from '../../../src/services/startupService';
 import { changeWeavingProgress } from '../../../src/services/workshopService';
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
@@ -114,9 +115,7 @@ async function runWithEachFault(mode, scenario) {
   for (;;) {
     const injector = createFaultInjector(mode, runs.length);
     const run = await runAndRestart(scenario, injector);
-    if (!injector.hasInjectedFault()) {
-      return runs;
-    }
+    if (!injector.hasInjectedFault()) return runs;
     runs.push(run);
   }
 }

@@ -1,7 +1,7 @@
 import { createStorageOnDatabase } from '../../../src/adapters/sqliteStorage/storage';
 import { DEFAULT_DESIGN } from '../../../src/domain/design';
+import { deleteAllData } from '../../../src/services/dataDeletionService';
 import { createProject } from '../../../src/services/projectService';
-import { deleteAllData } from '../../../src/services/settingsService';
 import { loadStartupState } from '../../../src/services/startupService';
 import { buildProject } from '../../helpers/buildProject';
 import { createSqlAdapters, createSqlJsDatabase } from '../../helpers/sqlJsDatabase';

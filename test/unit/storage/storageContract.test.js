@@ -1,7 +1,7 @@
+import { listIds } from '../../../src/domain/arrays';
 import { createInMemoryStorage } from '../../fakes/inMemoryStorage';
 import { buildPhoto, buildProject } from '../../helpers/buildProject';
 import { createSqlJsStorage } from '../../helpers/sqlJsDatabase';
-import { listIds } from '../../helpers/storedRecords';
 
 const IMPLEMENTATIONS = [
   ['in-memory', createInMemoryStorage],

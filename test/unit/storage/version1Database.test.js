@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 
+import { listIds } from '../../../src/domain/arrays';
 import { getProjectDraft } from '../../../src/services/draftService';
 import { listFavouriteTermIds } from '../../../src/services/favouriteService';
 import { listPhotos } from '../../../src/services/photoService';
 import { editProject, getProject, listProjects } from '../../../src/services/projectService';
 import { loadStartupState } from '../../../src/services/startupService';
 import { createSqlAdapters, createSqlJsDatabase } from '../../helpers/sqlJsDatabase';
-import { listIds } from '../../helpers/storedRecords';
 
 const FIXTURE_SQL = readFileSync(require.resolve('../../fixtures/version1.sql'), 'utf8');
 const FILE_URIS = ['photos/id-2.jpg', 'photos/id-3.jpg', 'photos/orphan.jpg'];

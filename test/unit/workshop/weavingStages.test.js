@@ -1,6 +1,5 @@
 import { getTerm } from '../../../src/content/glossary';
 import { describeStage, describeWovenHeight } from '../../../src/domain/descriptions/weaving';
-import { hasDiagram } from '../../../src/domain/diagrams/diagramLookup';
 import {
   findStageIndex,
   getWeavingProgress,
@@ -10,6 +9,7 @@ import {
 import { assertProperty } from '../../helpers/assertProperty';
 import { buildProject } from '../../helpers/buildProject';
 import { designArbitrary } from '../../helpers/designArbitrary';
+import { hasDiagram } from '../../helpers/hasDiagram';
 
 function buildStages(overrides) {
   const project = buildProject(overrides);

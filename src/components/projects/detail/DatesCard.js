@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../../context/AppearanceContext';
 import { parseCalendarDate, toCalendarDate } from '../../../domain/calendarDate';
-import { formatCalendarDate } from '../../../domain/descriptions/project';
+import { formatCalendarDate } from '../../../domain/descriptions/times';
 import { validateProjectDates } from '../../../domain/project';
 import { useProjectMutation } from '../../../hooks/queries/useProjectMutation';
 import { changeProjectDates } from '../../../services/projectService';

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '../../../context/AppearanceContext';
 import { calculateBenchResults } from '../../../domain/benchResults';
 import { buildCuttingList } from '../../../domain/cuttingList';
-import { summarizeWarnings } from '../../../domain/descriptions/project';
+import { summarizeWarnings } from '../../../domain/descriptions/warnings';
 import { isKnownDesign } from '../../../domain/design';
 import { useSettings } from '../../../hooks/queries/useSettings';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';

@@ -1,4 +1,6 @@
+import { listIntegers } from '../../arrays';
 import { roundToMultiple } from '../../numbers';
+import { buildWovenBackground } from '../backgroundShapes';
 import {
   addTangentAngles,
   buildRodPieces,
@@ -6,9 +8,7 @@ import {
   mergePieces,
   movePoint,
 } from '../rodShapes';
-import { listIntegers } from '../sequences';
-import { buildWovenGround } from '../groundShapes';
-import { buildFigureScene, toPoint } from './callouts';
+import { buildFigureScene, toPoint } from './figureScene';
 
 const LAYERS = { behindBow: -1, bow: 0, siding: 1, frontOfBow: 2, border: 4, frontOfBorder: 5 };
 const BOW = { centreX: 170, radiusX: 104, radiusY: 132, width: 11, footY: 240 };
@@ -72,7 +72,7 @@ function buildBasketWall() {
     ];
     return buildRodPieces(points.map(toPoint), { tone: 'stake', width: 5.2 });
   });
-  const siding = buildWovenGround({
+  const siding = buildWovenBackground({
     stakeXs: STAKE_XS,
     topY: RIM_Y + 6,
     rowCount: 10,

@@ -1,5 +1,5 @@
 import { OUTLINE_WIDTH } from '../rodShapes';
-import { buildFigureScene } from './callouts';
+import { buildFigureScene } from './figureScene';
 
 const OUTLINE = { stroke: 'outline', strokeWidth: OUTLINE_WIDTH };
 

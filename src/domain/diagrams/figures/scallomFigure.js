@@ -1,5 +1,5 @@
 import { buildRodPieces, buildStraightRod, mergePieces, OUTLINE_WIDTH } from '../rodShapes';
-import { buildFigureScene, toPoint } from './callouts';
+import { buildFigureScene, toPoint } from './figureScene';
 
 const LAYERS = { behindHoop: -1, hoop: 0, trappedTail: 1, stake: 2, shoulder: 3, acrossStake: 4 };
 const STAKE_XS = [76, 152, 228];

@@ -1,6 +1,6 @@
+import { listIntegers } from '../../arrays';
 import { buildRodPieces, buildStraightRod, mergePieces } from '../rodShapes';
-import { listIntegers } from '../sequences';
-import { buildFigureScene } from './callouts';
+import { buildFigureScene } from './figureScene';
 
 const CENTRE = { x: 170, y: 135 };
 const STICK = { width: 13, pitch: 14, halfLength: 120 };

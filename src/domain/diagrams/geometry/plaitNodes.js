@@ -1,5 +1,5 @@
+import { listIntegers } from '../../arrays';
 import { movePoint } from '../rodShapes';
-import { listIntegers } from '../sequences';
 import { buildBendNodes, SIDE_LAYERS } from './rodNodes';
 
 /*

@@ -1,4 +1,4 @@
-import { groupConsecutive } from '../sequences';
+import { groupConsecutive } from '../../arrays';
 
 /*
  * A node is a point on a rod's centre line: { position, height, depth, sideLayer, topLayer }.
@@ -10,11 +10,12 @@ export const SIDE_LAYERS = {
   farBehind: -2,
   behind: -1,
   stake: 0,
-  ground: 1,
+  background: 1,
   underFront: 2,
   front: 3,
   overFront: 4,
 };
+export const FIRST_ROW_HEIGHT = 0.6;
 export const STAKE_CLEARANCE = 1.15;
 export const STAKE_FOOT_HEIGHT = -3.4;
 const BEND_RADIUS = 1.1;

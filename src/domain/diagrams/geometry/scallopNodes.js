@@ -1,4 +1,4 @@
-import { listIntegers } from '../sequences';
+import { listIntegers } from '../../arrays';
 import { SIDE_LAYERS, STAKE_CLEARANCE, STAKE_FOOT_HEIGHT } from './rodNodes';
 
 const SEGMENT_COUNT = 12;

@@ -1,6 +1,5 @@
-import { buildRodNodes, SIDE_LAYERS } from './rodNodes';
+import { buildRodNodes, FIRST_ROW_HEIGHT, SIDE_LAYERS } from './rodNodes';
 
-const FIRST_ROW_HEIGHT = 0.6;
 const TRAC_DROP_PER_STAKE = 1.4;
 const LEVEL_ROW_GAP = 0.45;
 const FRENCH_ROD_GAP = 0.9;

@@ -1,20 +1,22 @@
-import { buildRodNodes, SIDE_LAYERS, STAKE_CLEARANCE } from './rodNodes';
+import { buildRodNodes, FIRST_ROW_HEIGHT, SIDE_LAYERS, STAKE_CLEARANCE } from './rodNodes';
 
-const FIRST_ROW_HEIGHT = 0.6;
 const OPENWORK_HEIGHT = 4;
 const MIN_RISE = 1.3;
+const BEND_EXTRA_RISE = 0.6;
 const PAIR_OFFSET = 0.14;
+const MAX_SHORT_STROKE_PASS_COUNT = 3;
+const APPROACH_CLEARANCE_RATIO = 0.7;
 
 // A long stroke is furthest out at its second stake: a rod cannot turn sharply enough for the first.
 function getPeakIndex(passCount) {
-  return passCount > 3 ? 1 : 0;
+  return passCount > MAX_SHORT_STROKE_PASS_COUNT ? 1 : 0;
 }
 
 // Each stroke lies outside the one before, and closes in by one rod width at each stake.
 function getClearance(passIndex, passCount) {
   const peakIndex = getPeakIndex(passCount);
   const clearance = STAKE_CLEARANCE + passCount - 1 - Math.max(passIndex, peakIndex);
-  return passIndex < peakIndex ? clearance * 0.7 : clearance;
+  return passIndex < peakIndex ? clearance * APPROACH_CLEARANCE_RATIO : clearance;
 }
 
 // Up to its peak a stroke is above the later rods, but still beneath the earlier ones.
@@ -61,7 +63,7 @@ export function buildTwistedNodes(trace, { frontCount, isOpenwork }) {
 
 export function buildRodBorderNodes(trace, { rodCount, behindCount }) {
   const frontCount = rodCount - 1;
-  const bendRise = behindCount + 0.6;
+  const bendRise = behindCount + BEND_EXTRA_RISE;
   const hasPartner = trace.rod.stake > rodCount;
 
   function locateWovenRun(waypoint) {

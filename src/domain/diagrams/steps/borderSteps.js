@@ -1,4 +1,4 @@
-import { listIntegers } from '../sequences';
+import { listIntegers } from '../../arrays';
 import {
   createMove,
   createRepeatStep,

@@ -1,4 +1,5 @@
-import { groupConsecutive, listIntegers } from '../sequences';
+import { groupConsecutive, listIntegers } from '../../arrays';
+import { formatList } from '../../text';
 
 /*
  * A technique is a list of steps: { caption, isRepeat, moves }.
@@ -36,11 +37,6 @@ export function createStartStep(caption, moves) {
 
 export function createRepeatStep(caption, moves) {
   return { caption, moves, isRepeat: true };
-}
-
-/** Formats "2", "2 and 3" or "2, 3 and 4". */
-export function formatList(items) {
-  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 }
 
 function formatStakes(stakes) {

@@ -1,4 +1,4 @@
-import { listIntegers } from '../sequences';
+import { listIntegers } from '../../arrays';
 import { createStakeRod } from './borderSteps';
 import {
   createImpliedMove,
@@ -27,8 +27,9 @@ function buildInwardStep(stake, { frontCount, pairCount }) {
     createMove(createPlaitRod(rodNumber), passes, 'inside'),
   );
   const route = `over the next group, and to the inside between ${stake} and ${stake + 1}.`;
-  if (leadNumber <= pairCount)
+  if (leadNumber <= pairCount) {
     return { caption: `Take the left-hand outside pair ${route}`, moves };
+  }
 
   return {
     caption: `Leave the right-hand rod of the leftmost three; take the other two ${route}`,

@@ -1,11 +1,11 @@
-import { listIntegers } from '../sequences';
+import { listIntegers } from '../../arrays';
+import { formatList } from '../../text';
 import {
   createImpliedMove,
   createMove,
   createRepeatStep,
   createStartStep,
   describePasses,
-  formatList,
   listPasses,
   listStrokePasses,
 } from './moves';

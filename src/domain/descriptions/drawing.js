@@ -1,9 +1,9 @@
-import { formatBaseSize, formatRimSize } from './dimensionLines';
 import { getBorder } from '../../content/borders';
 import { getMaterial, getStructure } from '../../content/library';
 import { calculateSidingHeight } from '../dimensions';
 import { formatLength } from '../length';
 import { formatCount } from '../text';
+import { formatBaseSize, formatRimSize } from './design';
 
 const FORM_PHRASES = {
   round: 'a round basket',

@@ -15,7 +15,10 @@ function formatLeader({ at, target }) {
   return `M${formatPoint(start)}L${formatPoint(end)}${formatCircle(end, TARGET_RADIUS)}`;
 }
 
-/** A callout is { text, at: [x, y] }, with a target: [x, y] if it points at something. */
+/**
+ * A figure is a fixed illustration: its numbers are coordinates in a scene SCENE_WIDTH wide.
+ * A callout is { text, at: [x, y] }, with a target: [x, y] if it has a leader line.
+ */
 export function buildFigureScene({ height, shapes, callouts }) {
   const leaders = callouts.filter(({ target }) => target).map(formatLeader);
   return {

@@ -12,3 +12,7 @@ export function groupConsecutive(items, getKey) {
   });
   return groups;
 }
+
+export function listIds(records) {
+  return records.map(({ id }) => id);
+}
