@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 export function useElementSize() {
   const [size, setSize] = useState(null);
 
-  const updateSize = useCallback(({ nativeEvent: { layout } }) => {
+  const measureElement = useCallback(({ nativeEvent: { layout } }) => {
     const width = Math.floor(layout.width);
     const height = Math.floor(layout.height);
     // A hidden screen can report a width of 0; keeping the last size avoids a redraw.
@@ -14,5 +14,5 @@ export function useElementSize() {
     );
   }, []);
 
-  return [size, updateSize];
+  return [size, measureElement];
 }

@@ -17,7 +17,7 @@ export function useProjectDraft(initialDraft) {
   const showWriteError = useShowWriteError();
   const [isDirty, setIsDirty] = useState(() => hasUnsavedChanges(initialDraft));
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
-  const isDiscarded = useRef(false);
+  const isDiscardedRef = useRef(false);
 
   const writeDraft = useDebouncedCallback(
     (draft) =>
@@ -38,7 +38,7 @@ export function useProjectDraft(initialDraft) {
   const storeFields = useCallback(
     (fields) => {
       // The form can still change during the closing animation.
-      if (isDiscarded.current) return;
+      if (isDiscardedRef.current) return;
       const draft = { ...initialDraft, fields };
       const isChanged = hasUnsavedChanges(draft);
       setIsDirty(isChanged);
@@ -49,7 +49,7 @@ export function useProjectDraft(initialDraft) {
   );
 
   function discardDraft() {
-    isDiscarded.current = true;
+    isDiscardedRef.current = true;
     deleteDraft();
   }
 

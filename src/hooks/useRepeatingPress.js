@@ -10,14 +10,14 @@ const INTERVAL_FACTOR = 0.85;
  * Repetition ends when applyStep returns false.
  */
 export function useRepeatingPress(applyStep) {
-  const timeoutId = useRef(null);
-  const stopRepeating = useCallback(() => clearTimeout(timeoutId.current), []);
+  const timeoutIdRef = useRef(null);
+  const stopRepeating = useCallback(() => clearTimeout(timeoutIdRef.current), []);
   useEffect(() => stopRepeating, [stopRepeating]);
 
   function repeatStep(intervalMs) {
     if (!applyStep()) return;
     const nextIntervalMs = Math.max(MIN_INTERVAL_MS, intervalMs * INTERVAL_FACTOR);
-    timeoutId.current = setTimeout(() => repeatStep(nextIntervalMs), intervalMs);
+    timeoutIdRef.current = setTimeout(() => repeatStep(nextIntervalMs), intervalMs);
   }
 
   return {

@@ -19,7 +19,7 @@ export function useSearchScroll() {
     listRef,
     measureList,
     measureSummary,
-    // However few rows match, the summary can stay scrolled away and the search field keeps still.
+    // Keeps the scroll offset valid for any row count, so that the search field does not move.
     minContentHeight: (listSize?.height ?? 0) + summaryHeight,
     scrollToOffset,
     scrollToSearch: () => scrollToOffset(summaryHeight),

@@ -7,9 +7,9 @@ import { useHaptics } from './useHaptics';
 export function useSteppedValue({ value, range, onChange }) {
   const haptics = useHaptics();
   // Steps can arrive faster than renders, so each one starts from the last value emitted.
-  const latestValue = useRef(value);
+  const latestValueRef = useRef(value);
   useLayoutEffect(() => {
-    latestValue.current = value;
+    latestValueRef.current = value;
   }, [value]);
 
   const constrainValue = (target) => clampToRange(snapToStep(target, range), range);
@@ -19,18 +19,18 @@ export function useSteppedValue({ value, range, onChange }) {
     const isAtLimit = nextValue === range.min || nextValue === range.max;
     if (isAtLimit) haptics.playFirmTick();
     else haptics.playTick();
-    latestValue.current = nextValue;
+    latestValueRef.current = nextValue;
     onChange(nextValue);
     return !isAtLimit;
   }
 
   function stepValue(direction) {
-    return emitValue(constrainValue(latestValue.current + direction * range.step));
+    return emitValue(constrainValue(latestValueRef.current + direction * range.step));
   }
 
   function slideValue(target) {
     const nextValue = constrainValue(target);
-    if (nextValue !== latestValue.current) emitValue(nextValue);
+    if (nextValue !== latestValueRef.current) emitValue(nextValue);
   }
 
   return { stepValue, slideValue };

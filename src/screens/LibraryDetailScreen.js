@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { TechniqueDiagram } from '../components/diagrams/TechniqueDiagram';
 import { TermLinks } from '../components/glossary/TermLinks';
 import { Screen } from '../components/layout/Screen';
@@ -8,7 +6,7 @@ import { EntryOverview } from '../components/library/EntryOverview';
 import { MaterialSizesCard } from '../components/library/MaterialSizesCard';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
-import { RuledRow } from '../components/ui/RuledRow';
+import { NumberedList } from '../components/ui/NumberedList';
 import { Text } from '../components/ui/Text';
 import { ValueList } from '../components/ui/ValueList';
 import { findLibraryEntry } from '../content/library';
@@ -43,13 +41,7 @@ export function LibraryDetailScreen({ navigation, route }) {
         <TechniqueDiagram termId={entry.id} />
       )}
       <Card title="Tips">
-        <View>
-          {entry.tips.map((tip, index) => (
-            <RuledRow key={tip} number={index + 1}>
-              <Text>{tip}</Text>
-            </RuledRow>
-          ))}
-        </View>
+        <NumberedList items={entry.tips} />
       </Card>
       <Card title="Figures the Bench uses">
         <Text color="textSecondary">

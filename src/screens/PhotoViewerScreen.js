@@ -10,7 +10,7 @@ import { ColorSchemeContext } from '../context/AppearanceContext';
 import { usePhotos } from '../hooks/queries/usePhotos';
 import { useProject } from '../hooks/queries/useProject';
 
-/** Dark in both appearances, so that the page does not compete with the photo. */
+/** Uses the dark palette in both appearances, as a neutral background for photos. */
 export function PhotoViewerScreen({ navigation, route }) {
   const { projectId, photoId } = route.params;
   const { data: project } = useProject(projectId);

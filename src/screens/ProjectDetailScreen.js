@@ -36,12 +36,12 @@ function ProjectDetail({ project }) {
   const isLargeText = useIsLargeText();
   const scrollRef = useRef(null);
 
-  function revealStatus({ status }) {
+  function showStatus({ status }) {
     scrollRef.current.scrollTo({ y: 0 });
     AccessibilityInfo.announceForAccessibility(getStatusName(status));
   }
 
-  const statusActions = <StatusActions project={project} onChanged={revealStatus} />;
+  const statusActions = <StatusActions project={project} onChanged={showStatus} />;
   return (
     <Screen
       scrollRef={scrollRef}

@@ -37,7 +37,7 @@ function SoakPlanEditor({ project }) {
     storeWeaveTime(weaveAt);
   }
 
-  function offerUndo(previousTimes) {
+  function showUndoToast(previousTimes) {
     const action = { label: 'Undo', onPress: () => storeBatchTimes(previousTimes) };
     showToast({ message: 'Recorded time removed', action });
   }
@@ -51,7 +51,7 @@ function SoakPlanEditor({ project }) {
     );
     const message = validateBatchTimes(times, new Date());
     if (message) showToast({ tone: 'warning', message });
-    else storeBatchTimes(times, { onSuccess: () => isTimeDeleted && offerUndo(previousTimes) });
+    else storeBatchTimes(times, { onSuccess: () => isTimeDeleted && showUndoToast(previousTimes) });
   }
 
   return (

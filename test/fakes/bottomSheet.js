@@ -25,10 +25,10 @@ export function BottomSheetModal({
   children,
 }) {
   const [isMounted, setIsMounted] = useState(false);
-  const snapIndex = useRef(CLOSED_INDEX);
+  const snapIndexRef = useRef(CLOSED_INDEX);
 
   function snapToIndex(index) {
-    snapIndex.current = index;
+    snapIndexRef.current = index;
     onChange(index);
   }
 
@@ -38,7 +38,7 @@ export function BottomSheetModal({
   }
 
   function dismiss() {
-    if (snapIndex.current === OPEN_INDEX) {
+    if (snapIndexRef.current === OPEN_INDEX) {
       snapToIndex(CLOSED_INDEX);
       return;
     }

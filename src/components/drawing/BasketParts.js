@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 
-import { BasketSvg } from './BasketSvg';
 import { useAppearance } from '../../context/AppearanceContext';
 import { layOutPartLabels, PARTS_DESIGN } from '../../domain/drawing/partLabels';
 import { clampToRange } from '../../domain/numbers';
@@ -10,6 +9,7 @@ import { useElementSize } from '../../hooks/useElementSize';
 import { sizes } from '../../styles/metrics';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { BasketSvg } from './BasketSvg';
 
 const PART_NAMES = {
   base: 'Base',
@@ -30,14 +30,14 @@ const FONT_SCALE_RANGE = { min: 1, max: 1.3 };
 export const BasketParts = memo(function BasketParts({ onSelectTerm }) {
   const { colors } = useAppearance();
   const { fontScale } = useWindowDimensions();
-  const [size, updateSize] = useElementSize();
+  const [size, measureElement] = useElementSize();
   const width = clampToRange(size?.width ?? 0, WIDTH_RANGE);
   const canvas = { width, height: Math.max(Math.round(width * HEIGHT_RATIO), MIN_HEIGHT) };
   const labelWidth = LABEL_WIDTH * clampToRange(fontScale, FONT_SCALE_RANGE);
   const { insets, labels, d } = layOutPartLabels(canvas, labelWidth);
 
   return (
-    <View onLayout={updateSize} style={styles.container}>
+    <View onLayout={measureElement} style={styles.container}>
       <View style={canvas}>
         <View aria-hidden>
           <BasketSvg design={PARTS_DESIGN} insets={insets} {...canvas}>

@@ -18,9 +18,9 @@ function buildGridPath({ width, height }) {
 /** Fills its parent. */
 export const SquaredGrid = memo(function SquaredGrid() {
   const { colors } = useAppearance();
-  const [size, onLayout] = useElementSize();
+  const [size, measureElement] = useElementSize();
   return (
-    <View aria-hidden onLayout={onLayout} style={styles.grid}>
+    <View aria-hidden onLayout={measureElement} style={styles.grid}>
       {size && (
         <Svg width={size.width} height={size.height}>
           <Path d={buildGridPath(size)} fill="none" stroke={colors.gridLine} />

@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 export function TermDefinition({ term }) {
   const styles = useStyles();
   return (
-    <Card style={styles.card}>
+    <Card isFlush>
       <View style={styles.labels}>
         <Text preset="overline" color="onPanel">
           {listTermLabels(term).join(' · ')}
@@ -31,7 +31,6 @@ export function TermDefinition({ term }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { gap: 0, padding: 0, overflow: 'hidden' },
   labels: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -13,7 +13,7 @@ const SWATCH_SIZE = 168;
 export function EntryOverview({ entry }) {
   const styles = useStyles();
   return (
-    <Card style={styles.card}>
+    <Card isFlush>
       <View style={styles.figure}>
         <SquaredGrid />
         <EntrySwatch entry={entry} size={SWATCH_SIZE} />
@@ -30,7 +30,6 @@ export function EntryOverview({ entry }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { gap: 0, padding: 0, overflow: 'hidden' },
   figure: {
     alignItems: 'center',
     padding: spacing.sm,

@@ -9,12 +9,12 @@ const CONFIRMATION_WORD = 'DELETE';
 
 export function DeleteAllDialog({ onDeleted, onCancel }) {
   const [text, setText] = useState('');
-  const [hasAttempted, setHasAttempted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const deletion = useDeleteAllData();
   const isConfirmed = text.trim().toUpperCase() === CONFIRMATION_WORD;
 
   function deleteIfConfirmed() {
-    setHasAttempted(true);
+    setHasSubmitted(true);
     if (isConfirmed) deletion.mutate(undefined, { onSuccess: onDeleted });
   }
 
@@ -33,7 +33,7 @@ export function DeleteAllDialog({ onDeleted, onCancel }) {
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         value={text}
         onChangeText={setText}
-        error={hasAttempted && !isConfirmed ? `Type the word ${CONFIRMATION_WORD} first.` : null}
+        error={hasSubmitted && !isConfirmed ? `Type the word ${CONFIRMATION_WORD} first.` : null}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"

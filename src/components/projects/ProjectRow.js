@@ -38,7 +38,7 @@ export const ProjectRow = memo(function ProjectRow({
       edgeColor={edgeColor}
       onPress={() => onOpen(project.id)}
     >
-      <View style={styles.facts}>
+      <View style={styles.metadata}>
         <ToneBadge label={statusName} tone={tone} />
         <Text preset="caption" color="textSecondary">
           {diameter}
@@ -59,7 +59,7 @@ export const ProjectRow = memo(function ProjectRow({
 });
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  metadata: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   nextStep: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   nextStepText: { flex: 1 },
 });

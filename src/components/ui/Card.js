@@ -5,11 +5,11 @@ import { radii, spacing } from '../../styles/metrics';
 import { Button } from './Button';
 import { Text } from './Text';
 
-/** action holds the props of a plain Button shown beside the title. */
-export function Card({ title, action, style, children }) {
+/** action holds the props of a plain Button beside the title. isFlush removes all padding. */
+export function Card({ title, action, isFlush = false, style, children }) {
   const styles = useStyles();
   return (
-    <View style={[styles.card, style]}>
+    <View style={[styles.card, isFlush && styles.flush, style]}>
       {title ? (
         <View style={styles.header}>
           <Text preset="heading" role="heading" style={styles.title}>
@@ -35,6 +35,7 @@ export function buildCardSurface(colors) {
 
 const useStyles = createStylesHook((colors) => ({
   card: { ...buildCardSurface(colors), gap: spacing.md, padding: spacing.lg },
+  flush: { gap: 0, padding: 0, overflow: 'hidden' },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

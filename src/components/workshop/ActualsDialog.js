@@ -40,7 +40,7 @@ function readField({ name, format }, editedText, storedValue = null) {
 export function ActualsDialog({ project, onClose }) {
   const { units } = useSettings();
   const [editedTexts, setEditedTexts] = useState({});
-  const [hasAttempted, setHasAttempted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const mutation = useProjectMutation(
     (adapters, actuals) => saveActuals(adapters, project.id, actuals),
     { isErrorInline: true },
@@ -51,7 +51,7 @@ export function ActualsDialog({ project, onClose }) {
   }));
 
   function submitActuals() {
-    setHasAttempted(true);
+    setHasSubmitted(true);
     if (fields.some(({ error }) => error)) return;
     const actuals = Object.fromEntries(fields.map(({ name, value }) => [name, value]));
     mutation.mutate(actuals, { onSuccess: onClose });
@@ -73,7 +73,7 @@ export function ActualsDialog({ project, onClose }) {
           key={name}
           label={label}
           value={text}
-          error={hasAttempted ? error : null}
+          error={hasSubmitted ? error : null}
           keyboardType={format.keyboardType}
           autoCorrect={false}
           returnKeyType="done"

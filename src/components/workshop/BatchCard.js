@@ -14,38 +14,45 @@ import { ToneBadge } from '../ui/ToneBadge';
 import { SoakTimeline } from './SoakTimeline';
 
 // getChanges returns the stored instants that the action sets.
-const PUT_IN = {
+const START_SOAK = {
   label: 'In the water now',
   icon: 'water',
   getChanges: () => ({ soakedAt: new Date(), removedAt: null }),
 };
-const SOAK_AGAIN = { ...PUT_IN, label: 'Soak again' };
-const TAKE_OUT = { label: 'Out to mellow now', getChanges: () => ({ removedAt: new Date() }) };
-const UNDO_PUT_IN = {
+const RESTART_SOAK = { ...START_SOAK, label: 'Soak again' };
+const END_SOAK = { label: 'Out to mellow now', getChanges: () => ({ removedAt: new Date() }) };
+const UNDO_START_SOAK = {
   label: 'Not in yet',
   variant: 'plain',
   getChanges: () => ({ soakedAt: null }),
 };
-const UNDO_TAKE_OUT = {
+const UNDO_END_SOAK = {
   label: 'Not out yet',
   variant: 'plain',
   getChanges: () => ({ removedAt: null }),
 };
-const makePrimary = (action) => ({ ...action, variant: 'primary' });
+
+function toPrimaryAction(action) {
+  return { ...action, variant: 'primary' };
+}
 
 const PHASES = {
-  scheduled: { label: 'Still dry', tone: 'neutral', actions: [PUT_IN] },
-  due: { label: 'Still dry', tone: 'neutral', actions: [makePrimary(PUT_IN)] },
-  soaking: { label: 'In the water', tone: 'info', actions: [UNDO_PUT_IN, TAKE_OUT] },
-  testing: { label: 'Time to test', tone: 'info', actions: [UNDO_PUT_IN, makePrimary(TAKE_OUT)] },
+  scheduled: { label: 'Still dry', tone: 'neutral', actions: [START_SOAK] },
+  due: { label: 'Still dry', tone: 'neutral', actions: [toPrimaryAction(START_SOAK)] },
+  soaking: { label: 'In the water', tone: 'info', actions: [UNDO_START_SOAK, END_SOAK] },
+  testing: {
+    label: 'Time to test',
+    tone: 'info',
+    actions: [UNDO_START_SOAK, toPrimaryAction(END_SOAK)],
+  },
   overSoaked: {
     label: 'Soaked too long',
     tone: 'warning',
-    actions: [UNDO_PUT_IN, makePrimary(TAKE_OUT)],
+    actions: [UNDO_START_SOAK, toPrimaryAction(END_SOAK)],
   },
-  mellowing: { label: 'Mellowing', tone: 'primary', actions: [UNDO_TAKE_OUT] },
-  usable: { label: 'Mellowed', tone: 'primary', actions: [UNDO_TAKE_OUT, SOAK_AGAIN] },
-  expired: { label: 'Waited too long', tone: 'warning', actions: [UNDO_TAKE_OUT, SOAK_AGAIN] },
+  mellowing: { label: 'Mellowing', tone: 'primary', actions: [UNDO_END_SOAK] },
+  usable: { label: 'Mellowed', tone: 'primary', actions: [UNDO_END_SOAK, RESTART_SOAK] },
+  expired: { label: 'Waited too long', tone: 'warning', actions: [UNDO_END_SOAK, RESTART_SOAK] },
 };
 
 export function BatchCard({ batch, rodCount, now, onChange, onEdit }) {

@@ -10,14 +10,14 @@ const MIN_HEIGHT = 112;
 
 /** Takes the height that its siblings leave. It redraws after the figures have been painted. */
 export const ProgressDrawing = memo(function ProgressDrawing({ design, stageId, roundCount }) {
-  const [size, updateSize] = useElementSize();
+  const [size, measureElement] = useElementSize();
   const progress = useMemo(() => ({ stageId, roundCount }), [stageId, roundCount]);
   const deferredProgress = useDeferredValue(progress);
 
   return (
-    <Card style={styles.card}>
+    <Card isFlush style={styles.card}>
       <SquaredGrid />
-      <View testID="weaving-drawing-area" onLayout={updateSize} style={StyleSheet.absoluteFill}>
+      <View testID="weaving-drawing-area" onLayout={measureElement} style={StyleSheet.absoluteFill}>
         {size && <BasketDrawing design={design} progress={deferredProgress} {...size} />}
       </View>
     </Card>
@@ -25,5 +25,5 @@ export const ProgressDrawing = memo(function ProgressDrawing({ design, stageId, 
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: MIN_HEIGHT, padding: 0, overflow: 'hidden' },
+  card: { flexGrow: 1, minHeight: MIN_HEIGHT },
 });

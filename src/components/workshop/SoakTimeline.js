@@ -17,19 +17,23 @@ export function SoakTimeline({ steps, sizeLabel, now, onEdit }) {
   return (
     <View>
       {steps.map(({ title, at, detail, recordedField }, index) => {
-        const isDone = Boolean(recordedField);
+        const isRecorded = Boolean(recordedField);
         const isLast = index === steps.length - 1;
         const time = `${formatShortDay(at, now)}, ${formatClockTime(at)}`;
         return (
           <View key={title} style={styles.step}>
             <View aria-hidden style={styles.axis}>
-              <StepMarker number={index + 1} isDone={isDone} isCurrent={index === currentIndex} />
-              {!isLast && <View style={[styles.line, isDone && styles.done]} />}
+              <StepMarker
+                number={index + 1}
+                isRecorded={isRecorded}
+                isCurrent={index === currentIndex}
+              />
+              {!isLast && <View style={[styles.line, isRecorded && styles.recorded]} />}
             </View>
             <View
               accessible
               role="group"
-              aria-label={[`${title}: ${time}`, isDone && 'Done', detail]
+              aria-label={[`${title}: ${time}`, isRecorded && 'Done', detail]
                 .filter(Boolean)
                 .join('. ')}
               style={[styles.texts, !isLast && styles.spacedTexts]}
@@ -44,7 +48,7 @@ export function SoakTimeline({ steps, sizeLabel, now, onEdit }) {
                 </Text>
               ) : null}
             </View>
-            {isDone && (
+            {isRecorded && (
               <IconButton
                 icon="edit"
                 color="primary"
@@ -60,11 +64,11 @@ export function SoakTimeline({ steps, sizeLabel, now, onEdit }) {
   );
 }
 
-function StepMarker({ number, isDone, isCurrent }) {
+function StepMarker({ number, isRecorded, isCurrent }) {
   const styles = useStyles();
   return (
-    <View style={[styles.marker, isCurrent && styles.current, isDone && styles.done]}>
-      {isDone ? (
+    <View style={[styles.marker, isCurrent && styles.current, isRecorded && styles.recorded]}>
+      {isRecorded ? (
         <Icon name="check" size={18} color="onPrimary" />
       ) : (
         <Text
@@ -93,7 +97,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   line: { flex: 1, width: LINE_WIDTH, backgroundColor: colors.divider },
   current: { borderColor: colors.primary, backgroundColor: colors.primarySurface },
-  done: { borderColor: colors.primary, backgroundColor: colors.primary },
+  recorded: { borderColor: colors.primary, backgroundColor: colors.primary },
   texts: { flex: 1 },
   spacedTexts: { paddingBottom: spacing.lg },
   editButton: { alignSelf: 'flex-start', marginRight: -spacing.md },

@@ -4,7 +4,6 @@ import { sizes, spacing } from '../../styles/metrics';
 import { IconDisc } from '../ui/IconDisc';
 import { Text } from '../ui/Text';
 
-/** The opening of a workshop card: what to do next, and a line of advice. */
 export function StepSummary({ icon, tone, text, advice, isOverdue = false }) {
   return (
     <View style={styles.row}>

@@ -7,14 +7,14 @@ import { DateTimeDialog } from '../ui/DateTimeDialog';
 
 const DEFAULT_WEAVE_HOUR = 9;
 
-function findFirstMorning(earliestWeaveAt) {
-  const morning = setHours(startOfDay(earliestWeaveAt), DEFAULT_WEAVE_HOUR);
-  return morning < earliestWeaveAt ? addDays(morning, 1) : morning;
+function calculateDefaultWeaveAt(earliestWeaveAt) {
+  const candidate = setHours(startOfDay(earliestWeaveAt), DEFAULT_WEAVE_HOUR);
+  return candidate < earliestWeaveAt ? addDays(candidate, 1) : candidate;
 }
 
 /** Changes either the day or the time of weaveAt, as mode says, and keeps the other. */
 export function WeaveTimeDialog({ mode, weaveAt, earliestWeaveAt, onConfirm, onCancel }) {
-  const initialValue = weaveAt ?? findFirstMorning(earliestWeaveAt);
+  const initialValue = weaveAt ?? calculateDefaultWeaveAt(earliestWeaveAt);
   const isDay = mode === 'date';
   return (
     <DateTimeDialog

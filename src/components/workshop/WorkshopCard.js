@@ -3,7 +3,6 @@ import { ActualsCard } from './ActualsCard';
 import { SoakCard } from './SoakCard';
 import { WeavingCard } from './WeavingCard';
 
-/** The one card that matters for the project's status. */
 export function WorkshopCard({ project }) {
   if (project.status === 'finished') return <ActualsCard project={project} />;
   if (project.status === 'abandoned' || !isKnownDesign(project)) return null;

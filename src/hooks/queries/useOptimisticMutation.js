@@ -7,12 +7,12 @@ import { useShowWriteError } from '../../context/ToastContext';
  * Applies applyChange(data, variables) to the query at once, then calls write(variables).
  * A failed write reverts the query and shows a message.
  */
-export function useOptimisticMutation({ queryKey, invalidatedKey = queryKey, write, applyChange }) {
+export function useOptimisticMutation({ queryKey, write, applyChange }) {
   const cache = useQueryClient();
   const showWriteError = useShowWriteError();
   // While writes overlap, the cache holds unconfirmed changes and cannot serve as the rollback value.
-  const confirmedData = useRef(undefined);
-  const pendingCount = useRef(0);
+  const confirmedDataRef = useRef(undefined);
+  const pendingCountRef = useRef(0);
 
   const { mutate } = useMutation({
     mutationKey: queryKey,
@@ -20,22 +20,22 @@ export function useOptimisticMutation({ queryKey, invalidatedKey = queryKey, wri
     onMutate: (variables) => {
       cache.cancelQueries({ queryKey });
       const previousData = cache.getQueryData(queryKey);
-      if (pendingCount.current === 0) confirmedData.current = previousData;
-      pendingCount.current += 1;
+      if (pendingCountRef.current === 0) confirmedDataRef.current = previousData;
+      pendingCountRef.current += 1;
       cache.setQueryData(queryKey, applyChange(previousData, variables));
     },
     onSuccess: (_result, variables) => {
-      confirmedData.current = applyChange(confirmedData.current, variables);
+      confirmedDataRef.current = applyChange(confirmedDataRef.current, variables);
     },
     onError: (error) => {
-      cache.setQueryData(queryKey, confirmedData.current);
+      cache.setQueryData(queryKey, confirmedDataRef.current);
       showWriteError(error);
     },
     onSettled: () => {
-      pendingCount.current -= 1;
+      pendingCountRef.current -= 1;
       // A refetch while later writes are queued would overwrite their optimistic values.
       const isLastWrite = cache.isMutating({ mutationKey: queryKey }) === 1;
-      if (isLastWrite) cache.invalidateQueries({ queryKey: invalidatedKey });
+      if (isLastWrite) cache.invalidateQueries({ queryKey });
     },
   });
   return mutate;

@@ -28,15 +28,15 @@ export function useProjectMutation(write, { isErrorInline = false } = {}) {
 export function useOneTimeProjectMutation(write, options) {
   const mutation = useProjectMutation(write, options);
   // A second tap can arrive before mutation.isPending has rendered.
-  const hasStarted = useRef(false);
+  const hasStartedRef = useRef(false);
 
   function mutateOnce(variables, { onSuccess }) {
-    if (hasStarted.current) return;
-    hasStarted.current = true;
+    if (hasStartedRef.current) return;
+    hasStartedRef.current = true;
     mutation.mutate(variables, {
       onSuccess,
       onError: () => {
-        hasStarted.current = false;
+        hasStartedRef.current = false;
       },
     });
   }

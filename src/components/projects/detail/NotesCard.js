@@ -11,13 +11,13 @@ const EMPTY_TEXT = 'Nothing yet. Note what you would keep or change next time.';
 
 export function NotesCard({ notes, onEdit }) {
   const styles = useStyles();
-  const [size, updateSize] = useElementSize();
+  const [size, measureElement] = useElementSize();
   const hasNotes = notes.trim() !== '';
   const ruleCount = size ? Math.ceil(size.height / LINE_HEIGHT) : 0;
 
   return (
     <Card title="Notes" action={{ label: hasNotes ? 'Edit notes' : 'Add notes', onPress: onEdit }}>
-      <View onLayout={updateSize}>
+      <View onLayout={measureElement}>
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.rules]}>
           {Array.from({ length: ruleCount }, (_, index) => (
             // A blank line of text takes the same height as the notes' lines at any font scale.

@@ -13,14 +13,14 @@ const DRAWING_HEIGHT = 196;
 /** The cover photo, or the drawing for a project that has no photo. */
 export function ProjectCover({ project }) {
   const { units } = useSettings();
-  const [size, updateSize] = useElementSize();
+  const [size, measureElement] = useElementSize();
   if (project.coverPhotoId) return <CoverPhoto project={project} />;
   if (!isKnownDesign(project)) return null;
 
   return (
-    <Card style={styles.card}>
+    <Card isFlush>
       <SquaredGrid />
-      <View onLayout={updateSize} style={styles.drawingArea}>
+      <View onLayout={measureElement} style={styles.drawingArea}>
         {size ? <BasketDrawing design={project} units={units} {...size} /> : null}
       </View>
     </Card>
@@ -28,6 +28,5 @@ export function ProjectCover({ project }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
   drawingArea: { height: DRAWING_HEIGHT },
 });

@@ -5,7 +5,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { IconDisc } from '../../ui/IconDisc';
-import { OptionList } from '../../ui/OptionPicker';
+import { OptionList } from '../../ui/OptionList';
 import { STATUS_APPEARANCE } from '../statusAppearance';
 
 const DISC_SIZE = 36;
