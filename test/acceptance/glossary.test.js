@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-
-import { listGlossaryTerms, searchTerms } from '../helpers/glossary';
+import { listGlossaryTerms, searchTerms } from '../helpers/glossaryInteractions';
 import { openTab, pressByRole } from '../helpers/interactions';
 import { renderApp, restartApp } from '../helpers/renderApp';
 
-async function starSlath() {
+async function addSlathToFavourites() {
   await openTab('Glossary');
   await searchTerms('slath');
   await pressByRole('checkbox', 'Favourite Slath');
@@ -13,7 +12,7 @@ async function starSlath() {
 
 it('check 11: lists only the starred term when favourites only is on', async () => {
   await renderApp();
-  await starSlath();
+  await addSlathToFavourites();
 
   await pressByRole('checkbox', 'Favourites only');
 
@@ -22,7 +21,7 @@ it('check 11: lists only the starred term when favourites only is on', async () 
 
 it('check 11: keeps the star after a restart', async () => {
   const { adapters } = await renderApp();
-  await starSlath();
+  await addSlathToFavourites();
 
   await restartApp(adapters);
   await openTab('Glossary');

@@ -1,11 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
-
+import { searchTerms } from '../helpers/glossaryInteractions';
 import { changeText, openTab, pressButton } from '../helpers/interactions';
 import { addPhotoFrom, openProjectWithPhotos } from '../helpers/photoInteractions';
-import { advanceTime, renderApp } from '../helpers/renderApp';
-
-const SEARCH_TIMEOUT_MS = 500;
+import { searchProjects } from '../helpers/projectInteractions';
+import { renderApp } from '../helpers/renderApp';
 
 afterEach(() => {
   onlineManager.setOnline(true);
@@ -68,13 +67,11 @@ it('check 10: completes every tab, search, save and photo action while offline',
 
   await openTab('Projects');
   expect(screen.getByText('Egg basket')).toBeOnTheScreen();
-  await changeText('Search names and notes', 'tray');
-  await advanceTime(SEARCH_TIMEOUT_MS);
-  await advanceTime();
+  await searchProjects('tray');
   expect(screen.getByRole('button', { name: 'Show all baskets' })).toBeOnTheScreen();
 
   await openTab('Glossary');
-  await changeText('Search the glossary', 'slype');
+  await searchTerms('slype');
   expect(screen.getByRole('button', { name: /^Slype,/ })).toBeOnTheScreen();
 
   await openTab('Library');

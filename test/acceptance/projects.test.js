@@ -1,13 +1,6 @@
 import { screen } from '@testing-library/react-native';
-
-import { buildProject } from '../helpers/buildProject';
-import {
-  changeText,
-  openProject,
-  openTab,
-  pressButton,
-  selectOption,
-} from '../helpers/interactions';
+import { changeText, openTab, pressButton, selectOption } from '../helpers/interactions';
+import { renderProjectDetail } from '../helpers/projectInteractions';
 import { renderApp } from '../helpers/renderApp';
 
 it('check 1: shows "No baskets yet" and no records on a fresh install', async () => {
@@ -39,8 +32,7 @@ it('check 6: shows the bench results on Project Detail after "Save as project"',
 });
 
 it('check 7: fills both dates on finishing, and clears finishedAt on reopening', async () => {
-  const { adapters } = await renderApp({ projects: [buildProject()] });
-  await openProject('Log basket');
+  const adapters = await renderProjectDetail();
 
   await pressButton('Change status');
   await selectOption('In progress');

@@ -1,5 +1,4 @@
 import { test as baseTest, expect } from '@playwright/test';
-
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/ui/doubleTapGuard';
 
 /** Fails any test during which the page logs an error or throws. */
@@ -20,7 +19,7 @@ export function getButton(page, name) {
 }
 
 /** For a button that has just replaced the previous one, where a quick click is a double tap. */
-export function pressSlowly(page, name) {
+export function pressWithDelay(page, name) {
   return getButton(page, name).click({ delay: DOUBLE_TAP_INTERVAL_MS });
 }
 
@@ -30,4 +29,11 @@ export function getField(page, name) {
 
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
+}
+
+export async function saveBenchAsProject(page, name) {
+  await getButton(page, 'Save as project').click();
+  await getField(page, 'Name').fill(name);
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
 }

@@ -1,5 +1,5 @@
-import { expect, getButton, getField, openTab, test } from './fixtures';
-import { addPhotoFiles, createJpegFile, saveBenchAsProject } from './photoFixtures';
+import { expect, getButton, getField, openTab, saveBenchAsProject, test } from './fixtures';
+import { addPhotoFiles, createJpegFile } from './photoFixtures';
 
 async function runPhotoActions(page) {
   const file = await createJpegFile(page);

@@ -1,4 +1,4 @@
-import { expect, getButton, getField } from './fixtures';
+import { getButton } from './fixtures';
 
 const JPEG_START_MARKER_LENGTH = 2;
 // An APP1 segment with one tag, Orientation 6: display the pixels rotated 90° clockwise.
@@ -27,13 +27,6 @@ export async function createJpegFile(page, { width = 800, height = 600, isRotate
     jpeg.subarray(JPEG_START_MARKER_LENGTH),
   ]);
   return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer };
-}
-
-export async function saveBenchAsProject(page, name) {
-  await getButton(page, 'Save as project').click();
-  await getField(page, 'Name').fill(name);
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
 /** sourceLabel is 'Camera' or 'Gallery'. */

@@ -1,8 +1,8 @@
-import { expect, getButton, getField, openTab, test } from './fixtures';
-import { addPhotoFiles, createJpegFile, saveBenchAsProject } from './photoFixtures';
+import { dispatchDrag } from './dispatchDrag';
+import { expect, getButton, getField, openTab, saveBenchAsProject, test } from './fixtures';
+import { addPhotoFiles, createJpegFile } from './photoFixtures';
 
 const TOUCH_Y = 320;
-const TOUCH_STEP_COUNT = 10;
 
 /** Returns the stored size of the image in a grid tile, and its quadrants' colours in reading order. */
 function readTileImage(page, label) {
@@ -22,22 +22,6 @@ function readTileImage(page, label) {
       );
       return { width, height, colors };
     });
-}
-
-/** Moves one finger horizontally for each [startX, endX] pair. */
-async function dragFingers(page, ranges) {
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= TOUCH_STEP_COUNT; step += 1) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: ranges.map(([startX, endX], id) => ({
-        id,
-        x: startX + ((endX - startX) * step) / TOUCH_STEP_COUNT,
-        y: TOUCH_Y,
-      })),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 async function openViewer(page) {
@@ -97,7 +81,7 @@ test('keeps a caption with its photo when swiping while typing', async ({ page }
   await getButton(page, 'Add a caption').click();
   await getField(page, 'Caption').fill('The base');
 
-  await dragFingers(page, [[370, 20]]);
+  await dispatchDrag(page, [{ x: 370, y: TOUCH_Y, dx: -350 }]);
 
   await expect(page.getByRole('heading', { name: 'Photo 2 of 2' })).toBeVisible();
   await expect(getButton(page, 'Add a caption')).toBeVisible();
@@ -118,9 +102,9 @@ test('zooms in on a double tap, and out with the button', async ({ page }) => {
 test('zooms in on a pinch', async ({ page }) => {
   await openViewer(page);
 
-  await dragFingers(page, [
-    [165, 65],
-    [225, 325],
+  await dispatchDrag(page, [
+    { x: 165, y: TOUCH_Y, dx: -100 },
+    { x: 225, y: TOUCH_Y, dx: 100 },
   ]);
 
   await expectPhotoBox(page, 'width').toBeGreaterThan(600);

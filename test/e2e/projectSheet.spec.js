@@ -1,7 +1,7 @@
+import { dispatchDrag } from './dispatchDrag';
 import { expect, getButton, getField, openTab, test } from './fixtures';
 
 const SWIPE_DISTANCE = 600;
-const SWIPE_STEP_COUNT = 12;
 
 function getSheet(page) {
   return page.getByRole('dialog', { name: 'New project' });
@@ -17,20 +17,9 @@ async function openSheet(page) {
   await waitUntilSheetIsOpen(page);
 }
 
-async function swipeVertically(page, { x, y }, distance) {
-  const session = await page.context().newCDPSession(page);
-  const sendTouch = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await sendTouch('touchStart', [{ x, y }]);
-  for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
-    await sendTouch('touchMove', [{ x, y: y + (distance * step) / SWIPE_STEP_COUNT }]);
-  }
-  await sendTouch('touchEnd', []);
-}
-
 async function swipeSheetDown(page) {
   const { y, width } = await getSheet(page).boundingBox();
-  await swipeVertically(page, { x: width / 2, y: y - 10 }, SWIPE_DISTANCE);
+  await dispatchDrag(page, [{ x: width / 2, y: y - 10, dy: SWIPE_DISTANCE }]);
 }
 
 const CLOSE_METHODS = {
@@ -71,7 +60,7 @@ for (const [method, closeSheet] of Object.entries(CLOSE_METHODS)) {
 }
 
 test('scrolls by touch, and returns to a blank name on Save', async ({ page }) => {
-  await swipeVertically(page, { x: 8, y: 800 }, -SWIPE_DISTANCE);
+  await dispatchDrag(page, [{ x: 8, y: 800, dy: -SWIPE_DISTANCE }]);
   await expect(getField(page, 'Notes')).toBeInViewport({ ratio: 1 });
 
   await getButton(page, 'Save').click();

@@ -1,13 +1,12 @@
-import { expect, getButton, getField, openTab, pressSlowly, test } from './fixtures';
-
-test.use({ timezoneId: 'Europe/London' });
-
-async function createProject(page) {
-  await page.goto('/');
-  await getButton(page, 'Save as project').click();
-  await getField(page, 'Name').fill('Egg basket');
-  await getButton(page, 'Save').click();
-}
+import {
+  expect,
+  getButton,
+  getField,
+  openTab,
+  pressWithDelay,
+  saveBenchAsProject,
+  test,
+} from './fixtures';
 
 async function planAndSoak(page) {
   await getButton(page, 'Soak plan').click();
@@ -31,14 +30,14 @@ async function planAndSoak(page) {
 }
 
 async function countRounds(page, roundCount) {
-  await pressSlowly(page, 'Round done');
+  await pressWithDelay(page, 'Round done');
   for (let index = 1; index < roundCount; index += 1) await getButton(page, 'Round done').click();
   await expect(page.getByLabel(`Rounds woven: ${roundCount} of ${roundCount}`)).toBeVisible();
 }
 
 async function weaveEveryStage(page) {
   for (const name of ['Weaving mode', 'Start weaving', 'Base done', 'Stakes done']) {
-    await pressSlowly(page, name);
+    await pressWithDelay(page, name);
   }
   await countRounds(page, 4);
   await getButton(page, 'Next stage: siding').click();
@@ -51,7 +50,7 @@ async function weaveEveryStage(page) {
     'Finish the basket',
     'Back to the project',
   ]) {
-    await pressSlowly(page, name);
+    await pressWithDelay(page, name);
   }
 }
 
@@ -59,7 +58,8 @@ test('takes a project from plan to finish and shows its measurement on the Bench
   page,
 }) => {
   await page.clock.install({ time: new Date('2027-01-09T19:00:00Z') });
-  await createProject(page);
+  await page.goto('/');
+  await saveBenchAsProject(page, 'Egg basket');
   await planAndSoak(page);
   await weaveEveryStage(page);
 
@@ -76,11 +76,12 @@ test('takes a project from plan to finish and shows its measurement on the Bench
 
 test('keeps the counter in the viewport at 320 × 568', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await createProject(page);
+  await page.goto('/');
+  await saveBenchAsProject(page, 'Egg basket');
 
   await getButton(page, 'Weaving mode').click();
-  await pressSlowly(page, 'Start weaving');
-  await pressSlowly(page, 'Base done');
+  await pressWithDelay(page, 'Start weaving');
+  await pressWithDelay(page, 'Base done');
   await openTab(page, 'Siding');
 
   await expect(getButton(page, 'Round done')).toBeInViewport({ ratio: 1 });

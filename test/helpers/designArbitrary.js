@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
-
 import { BORDERS } from '../../src/content/borders';
 import { MATERIALS, STRUCTURES } from '../../src/content/library';
 import { ROD_SIZES } from '../../src/content/rodSizes';
+import { listIds } from '../../src/domain/arrays';
 import { DESIGN_RANGES, FORMS, HANDLES } from '../../src/domain/design';
 import { roundToTenth } from '../../src/domain/numbers';
 
 function createIdArbitrary(records) {
-  return fc.constantFrom(...records.map(({ id }) => id));
+  return fc.constantFrom(...listIds(records));
 }
 
 function createRangeArbitrary({ min, max, step }) {
@@ -47,3 +47,5 @@ export const typicalDesignArbitrary = createDesignArbitrary({
   rounds: { min: 5, max: 100, step: 1 },
   flareMm: { min: -40, max: 120, step: 5 },
 });
+
+export const mixedDesignArbitrary = fc.oneof(designArbitrary, typicalDesignArbitrary);

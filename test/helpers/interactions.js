@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, BackHandler } from 'react-native';
-
 import { advanceTime } from './renderApp';
 
 /** Fires an event, then flushes the writes and reads that it started. */
@@ -10,12 +9,25 @@ export async function fireAndFlush(element, eventName, ...args) {
   await advanceTime();
 }
 
+export function fireLayout(element, layout) {
+  return fireAndFlush(element, 'layout', { nativeEvent: { layout } });
+}
+
 export function pressByRole(role, name) {
   return fireAndFlush(screen.getByRole(role, { name }), 'press');
 }
 
 export function pressButton(name) {
   return pressByRole('button', name);
+}
+
+/** Presses pressCount times, with no render or completed write between the presses. */
+export async function pressRepeatedly(role, name, pressCount) {
+  const control = screen.getByRole(role, { name });
+  act(() => {
+    for (let index = 0; index < pressCount; index += 1) fireEvent.press(control);
+  });
+  await advanceTime();
 }
 
 export function openTab(name) {

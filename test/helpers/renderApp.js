@@ -1,27 +1,22 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-
 import { App } from '../../src/App';
-import { DEFAULT_DESIGN } from '../../src/domain/design';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { fakeDateInput } from '../fakes/fakeDateInput';
+import { buildDesign } from './buildDesign';
+import { seedPhoto } from './storedRecords';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const DEFAULT_NOW = new Date(2027, 0, 9, 10, 0);
 const FLUSH_DURATION_MS = 50;
 
-async function seedRecords(
-  { storage, fileStore },
-  { design, settings, projects = [], photos = [] },
-) {
-  if (design) await storage.benchState.put({ ...DEFAULT_DESIGN, ...design });
+async function seedRecords(adapters, { design, settings, projects = [], photos = [] }) {
+  const { storage } = adapters;
+  if (design) await storage.benchState.put(buildDesign(design));
   if (settings) await storage.settings.put({ ...DEFAULT_SETTINGS, ...settings });
   for (const project of projects) await storage.projects.put(project);
-  for (const photo of photos) {
-    await storage.photos.put(photo);
-    fileStore.fileUris.add(photo.fileUri);
-  }
+  for (const photo of photos) await seedPhoto(adapters, photo);
 }
 
 export async function createSeededAdapters(records = {}) {

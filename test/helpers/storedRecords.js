@@ -17,14 +17,17 @@ export async function listAllRecords(storage) {
   return Object.fromEntries(await Promise.all(entries));
 }
 
+export async function seedPhoto({ storage, fileStore }, photo) {
+  await storage.photos.put(photo);
+  fileStore.fileUris.add(photo.fileUri);
+}
+
 /** Stores `project-1` with `photo-1` (the cover) to `photo-<photoCount>`, and their files. */
-export async function seedProject({ storage, fileStore }, { photoCount = 0, ...overrides } = {}) {
+export async function seedProject(adapters, { photoCount = 0, ...overrides } = {}) {
   const coverPhotoId = photoCount > 0 ? 'photo-1' : null;
-  await storage.projects.put(buildProject({ coverPhotoId, ...overrides }));
+  await adapters.storage.projects.put(buildProject({ coverPhotoId, ...overrides }));
   for (let number = 1; number <= photoCount; number += 1) {
-    const photo = buildPhoto({ id: `photo-${number}` });
-    await storage.photos.put(photo);
-    fileStore.fileUris.add(photo.fileUri);
+    await seedPhoto(adapters, buildPhoto({ id: `photo-${number}` }));
   }
 }
 

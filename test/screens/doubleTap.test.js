@@ -1,14 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import { buildProject } from '../helpers/buildProject';
-import { fireAndFlush, openProject, openTab, pressButton } from '../helpers/interactions';
+import { screen } from '@testing-library/react-native';
+import { fireAndFlush, openTab, pressButton, pressRepeatedly } from '../helpers/interactions';
+import { renderProjectDetail } from '../helpers/projectInteractions';
 import { advanceTime, renderApp } from '../helpers/renderApp';
-
-async function renderDetail(overrides, options) {
-  const { adapters } = await renderApp({ projects: [buildProject(overrides)], ...options });
-  await openProject('Log basket');
-  return adapters.storage.projects;
-}
 
 /** Advances the clock by 100 ms. */
 function pressAtPosition(name, { pageX, pageY } = { pageX: 280, pageY: 800 }) {
@@ -16,39 +9,30 @@ function pressAtPosition(name, { pageX, pageY } = { pageX: 280, pageY: 800 }) {
   return fireAndFlush(screen.getByRole('button', { name }), 'press', { nativeEvent });
 }
 
-async function pressTwiceBeforeRender(role, name) {
-  const control = screen.getByRole(role, { name });
-  act(() => {
-    fireEvent.press(control);
-    fireEvent.press(control);
-  });
-  await advanceTime();
-}
-
 it('advances one status for a double tap on the next-status button', async () => {
-  const projects = await renderDetail();
+  const { storage } = await renderProjectDetail();
 
   await pressAtPosition('Start soaking');
   await pressAtPosition('Mark in progress');
 
-  expect(await projects.get('project-1')).toMatchObject({ status: 'soaking' });
+  expect(await storage.projects.get('project-1')).toMatchObject({ status: 'soaking' });
 });
 
 it.each([
   ['after the double-tap interval', 300, undefined],
   ['at another position', 0, { pageX: 340, pageY: 800 }],
 ])('accepts a second tap %s', async (_condition, delayMs, position) => {
-  const projects = await renderDetail();
+  const { storage } = await renderProjectDetail();
 
   await pressAtPosition('Start soaking');
   await advanceTime(delayMs);
   await pressAtPosition('Mark in progress', position);
 
-  expect(await projects.get('project-1')).toMatchObject({ status: 'inProgress' });
+  expect(await storage.projects.get('project-1')).toMatchObject({ status: 'inProgress' });
 });
 
 it('counts both taps of a double tap on the round counter', async () => {
-  await renderDetail({ status: 'inProgress' });
+  await renderProjectDetail({ status: 'inProgress' });
   await pressButton('Continue weaving');
   await openTab('Siding');
 
@@ -59,18 +43,18 @@ it('counts both taps of a double tap on the round counter', async () => {
 });
 
 it('creates one copy for a double tap on "Make another"', async () => {
-  const projects = await renderDetail();
+  const { storage } = await renderProjectDetail();
 
-  await pressTwiceBeforeRender('button', 'Make another');
+  await pressRepeatedly('button', 'Make another', 2);
 
-  expect(await projects.list()).toHaveLength(2);
+  expect(await storage.projects.list()).toHaveLength(2);
 });
 
 it('pushes one screen for a double tap on a term link', async () => {
-  await renderDetail();
+  await renderProjectDetail();
   await pressButton('Soak plan');
 
-  await pressTwiceBeforeRender('link', 'Mellowing');
+  await pressRepeatedly('link', 'Mellowing', 2);
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Soak plan' })).toBeOnTheScreen();

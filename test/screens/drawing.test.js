@@ -1,10 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
-
 import { BasketDrawing } from '../../src/components/drawing/BasketDrawing';
 import { BasketParts } from '../../src/components/drawing/BasketParts';
 import { BasketThumbnail } from '../../src/components/drawing/BasketThumbnail';
 import { DEFAULT_DESIGN } from '../../src/domain/design';
+import { buildDesign } from '../helpers/buildDesign';
 
 it('updates the image description when roundCount changes', () => {
   const createDrawing = (roundCount) => (
@@ -23,7 +23,7 @@ it('updates the image description when roundCount changes', () => {
 });
 
 it('draws a thumbnail for an unknown materialId and structureId', () => {
-  const design = { ...DEFAULT_DESIGN, materialId: 'cane', structureId: 'twill' };
+  const design = buildDesign({ materialId: 'cane', structureId: 'twill' });
 
   render(<BasketThumbnail design={design} size={72} />);
 

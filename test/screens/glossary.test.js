@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-
 import { createDiskFullError } from '../fakes/errors';
-import { listGlossaryTerms, searchTerms } from '../helpers/glossary';
+import {
+  getFavouriteCheckbox,
+  listGlossaryTerms,
+  searchTerms,
+} from '../helpers/glossaryInteractions';
 import { openTab, pressButton, pressByRole, selectOption } from '../helpers/interactions';
 import { renderApp } from '../helpers/renderApp';
 
@@ -10,16 +13,6 @@ async function renderGlossary() {
   const { adapters } = await renderApp();
   await openTab('Glossary');
   return adapters;
-}
-
-async function renderTerm(headword) {
-  await renderGlossary();
-  await searchTerms(headword);
-  await pressButton(new RegExp(`^${headword},`));
-}
-
-function getStar(headword) {
-  return screen.getByRole('checkbox', { name: `Favourite ${headword}` });
 }
 
 it('lists terms alphabetically under their letter', async () => {
@@ -107,7 +100,7 @@ it('checks a star before its write completes', async () => {
 
   await pressByRole('checkbox', 'Favourite Base');
 
-  expect(getStar('Base')).toBeChecked();
+  expect(getFavouriteCheckbox('Base')).toBeChecked();
 });
 
 it('reverts a star and shows a message when its write fails', async () => {
@@ -116,7 +109,7 @@ it('reverts a star and shows a message when its write fails', async () => {
 
   await pressByRole('checkbox', 'Favourite Base');
 
-  expect(getStar('Base')).not.toBeChecked();
+  expect(getFavouriteCheckbox('Base')).not.toBeChecked();
   expect(screen.getByText(/Not enough space/)).toBeOnTheScreen();
 });
 
@@ -126,12 +119,12 @@ it('keeps the terms listed when reading favourites fails, and retries', async ()
   adapters.storage.failReads();
   await openTab('Glossary');
   expect(screen.getByText('Your favourites could not be read.')).toBeOnTheScreen();
-  expect(getStar('Base')).not.toBeChecked();
+  expect(getFavouriteCheckbox('Base')).not.toBeChecked();
 
   adapters.storage.clearFailures();
   await pressButton('Try again');
 
-  expect(getStar('Base')).toBeChecked();
+  expect(getFavouriteCheckbox('Base')).toBeChecked();
 });
 
 it('reaches the steps of a border in two presses from the labelled basket', async () => {
@@ -142,36 +135,4 @@ it('reaches the steps of a border in two presses from the labelled basket', asyn
 
   expect(screen.getByText(/^Repeat all round.*in front of three.*behind two/)).toBeOnTheScreen();
   expect(screen.getByText(/^Laying an upright down behind only one/)).toBeOnTheScreen();
-});
-
-it('shows topic, category, aliases, definition and diagram in Term Detail', async () => {
-  await renderTerm('Slewing');
-
-  expect(screen.getByText('Weave · Filed under Wales')).toBeOnTheScreen();
-  expect(screen.getByText('Also: slew, slue')).toBeOnTheScreen();
-  expect(screen.getByText(/^Two or more rods woven together/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Next/ })).toBeOnTheScreen();
-});
-
-it('shows in the list a star set in Term Detail', async () => {
-  await renderTerm('Bodkin');
-
-  await pressByRole('checkbox', 'Favourite Bodkin');
-  await pressButton('Back');
-
-  expect(screen.getByLabelText('Search the glossary')).toHaveDisplayValue('Bodkin');
-  expect(getStar('Bodkin')).toBeChecked();
-});
-
-it('retraces term and library links on Back', async () => {
-  await renderTerm('Slewing');
-  await pressByRole('link', 'Siding');
-  await pressButton(/^Randing\. Structure/);
-  expect(screen.getByRole('button', { name: 'Use on Bench' })).toBeOnTheScreen();
-
-  await pressButton('Back');
-  expect(screen.getByRole('heading', { name: 'Siding' })).toBeOnTheScreen();
-
-  await pressButton('Back');
-  expect(screen.getByText(/^Two or more rods woven together/)).toBeOnTheScreen();
 });

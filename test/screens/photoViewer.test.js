@@ -1,11 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
-
 import { createDiskFullError } from '../fakes/errors';
 import {
   changeAppState,
   changeText,
   fireAndFlush,
+  fireLayout,
   pressButton,
   pressHardwareBack,
 } from '../helpers/interactions';
@@ -22,9 +22,7 @@ function getPager() {
 async function openViewer({ photoNumber = 1, photoCount = 3, missingPhotoIds } = {}) {
   const adapters = await openProjectWithPhotos(photoCount, { missingPhotoIds });
   await pressButton(new RegExp(`^Photo ${photoNumber} of`));
-  await fireAndFlush(getPager(), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 500 } },
-  });
+  await fireLayout(getPager(), { width: 390, height: 500 });
   return adapters;
 }
 

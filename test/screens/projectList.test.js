@@ -1,17 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildPhoto, buildProject } from '../helpers/buildProject';
 import {
-  changeText,
   fireAndFlush,
   openProject,
   openTab,
   pressButton,
   selectOption,
 } from '../helpers/interactions';
-import { advanceTime, renderApp } from '../helpers/renderApp';
+import { searchProjects } from '../helpers/projectInteractions';
+import { renderApp } from '../helpers/renderApp';
 
-const SEARCH_LABEL = 'Search names and notes';
 const PROJECTS = [
   buildProject({
     id: 'a',
@@ -41,12 +39,6 @@ function listRowNames() {
     .map((row) => row.props.accessibilityLabel.split(',')[0]);
 }
 
-async function searchProjects(text) {
-  await changeText(SEARCH_LABEL, text);
-  await advanceTime(200);
-  await advanceTime();
-}
-
 it('lists the most recently updated project first', async () => {
   await renderProjectsTab();
 
@@ -64,12 +56,19 @@ it('shows status, diameter in the chosen units and a detail line in a row', asyn
   ).toBeOnTheScreen();
 });
 
-it('filters by status, and counts every project regardless', async () => {
+it('filters by status', async () => {
   await renderProjectsTab();
 
   await selectOption('Planned');
 
   expect(listRowNames()).toEqual(['Shelf box', 'Log basket']);
+});
+
+it('counts the projects that the status filter excludes', async () => {
+  await renderProjectsTab();
+
+  await selectOption('Planned');
+
   expect(screen.getByRole('group', { name: 'Finished: 1' })).toBeOnTheScreen();
 });
 
@@ -93,7 +92,7 @@ it('clears the search and the status from the no-match state', async () => {
   await pressButton('Show all baskets');
 
   expect(await screen.findByText('Shelf box')).toBeOnTheScreen();
-  expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Search names and notes')).toHaveDisplayValue('');
 });
 
 it('opens the Bench from the empty state', async () => {

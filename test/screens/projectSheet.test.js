@@ -1,18 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-
 import { createDiskFullError } from '../fakes/errors';
-import { buildProject } from '../helpers/buildProject';
 import {
   changeAppState,
   changeText,
   fireAndFlush,
-  openProject,
   openTab,
   pressButton,
   pressHardwareBack,
   selectOption,
 } from '../helpers/interactions';
+import { renderProjectDetail } from '../helpers/projectInteractions';
 import { advanceTime, renderApp, restartApp } from '../helpers/renderApp';
 
 const DRAFT_DELAY_MS = 500;
@@ -61,7 +59,7 @@ it('updates the results, whole-basket count and warnings with the design', async
   expect(screen.getByText('Stakes closer than 18 mm')).toBeOnTheScreen();
 });
 
-it('stores every field and leaves the bench unchanged', async () => {
+it('stores every field', async () => {
   const name = '100% "Siân\'s" 🧺';
   const adapters = await renderSheet({ name, design: { stakes: 24 } });
   await pressButton('Increase stakes');
@@ -77,6 +75,15 @@ it('stores every field and leaves the bench unchanged', async () => {
   expect(await adapters.storage.projects.list()).toMatchObject([
     { name, stakes: 25, handleId: 'bow', status: 'inProgress', notes: 'סל\nsecond_line' },
   ]);
+});
+
+it('leaves the bench design unchanged', async () => {
+  const adapters = await renderSheet({ name: 'Creel', design: { stakes: 24 } });
+
+  await pressButton('Increase stakes');
+  await pressButton('Save');
+  await advanceTime(DRAFT_DELAY_MS);
+
   expect(await adapters.storage.benchState.get()).toMatchObject({ stakes: 24 });
 });
 
@@ -148,8 +155,7 @@ it('reopens an unsaved sheet after the app is killed', async () => {
 });
 
 it('stores a draft on backgrounding, and applies a restored edit to its project', async () => {
-  const { adapters } = await renderApp({ projects: [buildProject()] });
-  await openProject('Log basket');
+  const adapters = await renderProjectDetail();
   await pressButton('Edit');
   await changeText('Name', 'Creel');
   await changeAppState('background');
@@ -192,8 +198,7 @@ it('reports a draft that could not be stored', async () => {
 });
 
 async function createUndeletedDraft() {
-  const { adapters } = await renderApp({ projects: [buildProject()] });
-  await openProject('Log basket');
+  const adapters = await renderProjectDetail();
   await pressButton('Add notes');
   await changeText('Notes', 'For Ann');
   await advanceTime(DRAFT_DELAY_MS);

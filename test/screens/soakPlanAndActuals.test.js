@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { createDiskFullError } from '../fakes/errors';
 import { buildProject } from '../helpers/buildProject';
 import {
@@ -11,16 +10,11 @@ import {
   selectOption,
   submitText,
 } from '../helpers/interactions';
+import { renderProjectDetail } from '../helpers/projectInteractions';
 import { advanceTime, renderApp, restartApp } from '../helpers/renderApp';
 
 const FINISHED = { status: 'finished', finishedAt: '2027-01-03' };
 const ACTUALS = { sidingHeightMm: 243, sidingRodCount: 64, workHours: null };
-
-async function renderProject(overrides, options) {
-  const result = await renderApp({ projects: [buildProject(overrides)], ...options });
-  await openProject('Log basket');
-  return result;
-}
 
 async function editSoakedAt(instant) {
   await pressButton('Change when the 5 ft rods went into the water');
@@ -30,7 +24,7 @@ async function editSoakedAt(instant) {
 
 describe('planning a soak', () => {
   it('shows a timeline for each size, counted back from the chosen day', async () => {
-    await renderProject({ materialId: 'black-maul', weaverSizeId: '4ft' });
+    await renderProjectDetail({ materialId: 'black-maul', weaverSizeId: '4ft' });
     await pressButton('Soak plan');
 
     await pressButton('Choose a day');
@@ -42,7 +36,7 @@ describe('planning a soak', () => {
   });
 
   it('offers the earliest time when the chosen day is too soon', async () => {
-    await renderProject({ materialId: 'black-maul' });
+    await renderProjectDetail({ materialId: 'black-maul' });
     await pressButton('Soak plan');
     await pressButton('Choose a day');
 
@@ -55,7 +49,7 @@ describe('planning a soak', () => {
   });
 
   it('offers weaving mode but no soak plan for hazel', async () => {
-    await renderProject({ materialId: 'hazel' });
+    await renderProjectDetail({ materialId: 'hazel' });
 
     expect(screen.getByText('Hazel is woven fresh')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Weaving mode' })).toBeOnTheScreen();
@@ -64,22 +58,29 @@ describe('planning a soak', () => {
 });
 
 describe('following a soak', () => {
-  it('updates the next step as time passes and on a return to the foreground', async () => {
-    await renderProject();
+  it('updates the next step as time passes', async () => {
+    await renderProjectDetail();
     await pressButton('Start soaking');
     expect(screen.getByText('Test the rods from 11:30 today')).toBeOnTheScreen();
 
     jest.setSystemTime(new Date(2027, 0, 9, 11, 30));
     await advanceTime(60_000);
+
     expect(screen.getByText('Test the rods now')).toBeOnTheScreen();
+  });
+
+  it('updates the next step on a return to the foreground', async () => {
+    await renderProjectDetail();
+    await pressButton('Start soaking');
 
     jest.setSystemTime(new Date(2027, 0, 9, 18, 0));
     await changeAppState('active');
+
     expect(screen.getByText('The rods have soaked too long')).toBeOnTheScreen();
   });
 
   it('reports expired rods after a restart one week later', async () => {
-    const { adapters } = await renderProject();
+    const adapters = await renderProjectDetail();
     await pressButton('Soak plan');
     await pressButton('In the water now: 5 ft rods');
     await pressButton('Out to mellow now: 5 ft rods');
@@ -91,7 +92,7 @@ describe('following a soak', () => {
   });
 
   it('restores a deleted soakedAt on undo', async () => {
-    await renderProject();
+    await renderProjectDetail();
     await pressButton('Start soaking');
     await pressButton('Soak plan');
 
@@ -101,23 +102,32 @@ describe('following a soak', () => {
     await pressButton('Undo');
     expect(screen.getByLabelText('Into the water: Sat 9 Jan, 10:00. Done')).toBeOnTheScreen();
   });
+});
 
-  it('accepts an earlier soakedAt and rejects one in the future', async () => {
-    await renderProject();
+describe('editing soakedAt', () => {
+  beforeEach(async () => {
+    await renderProjectDetail();
     await pressButton('Start soaking');
     await pressButton('Soak plan');
+  });
 
+  it('accepts an earlier time', async () => {
     await editSoakedAt(new Date(2027, 0, 9, 9, 15));
-    await editSoakedAt(new Date(2027, 0, 10, 9, 15));
 
     expect(screen.getByText('Test the rods from 10:45 today')).toBeOnTheScreen();
+  });
+
+  it('rejects a time in the future', async () => {
+    await editSoakedAt(new Date(2027, 0, 10, 9, 15));
+
     expect(screen.getByText(/^That time has not come yet/)).toBeOnTheScreen();
+    expect(screen.getByText('Test the rods from 11:30 today')).toBeOnTheScreen();
   });
 });
 
 describe('planned against actual', () => {
   it('shows typed measurements beside the plan', async () => {
-    await renderProject(FINISHED);
+    await renderProjectDetail(FINISHED);
     await pressButton('Record measurements');
 
     await changeText('Siding height (mm)', '24,3 cm');
@@ -131,23 +141,31 @@ describe('planned against actual', () => {
     expect(screen.getByText('6 h 30 min')).toBeOnTheScreen();
   });
 
-  it('keeps the typed text after invalid input and after a failed write', async () => {
-    const { adapters } = await renderProject(FINISHED);
+  it('explains invalid input and keeps its text', async () => {
+    await renderProjectDetail(FINISHED);
     await pressButton('Record measurements');
 
     await changeText('Siding rods used', 'lots');
     await pressButton('Save');
-    expect(screen.getByText(/^That is not a number/)).toBeOnTheScreen();
 
+    expect(screen.getByText(/^That is not a number/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Siding rods used')).toHaveDisplayValue('lots');
+  });
+
+  it('keeps the typed text after a failed write', async () => {
+    const adapters = await renderProjectDetail(FINISHED);
+    await pressButton('Record measurements');
     adapters.storage.failWrites(createDiskFullError());
+
     await changeText('Siding rods used', '64');
     await pressButton('Save');
+
     expect(screen.getByText(/^Not enough space/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Siding rods used')).toHaveDisplayValue('64');
   });
 
   it('does not round an unedited height that is shown in inches', async () => {
-    const { adapters } = await renderProject(
+    const adapters = await renderProjectDetail(
       { ...FINISHED, actuals: ACTUALS },
       { settings: { units: 'in' } },
     );
@@ -159,7 +177,9 @@ describe('planned against actual', () => {
     const { actuals } = await adapters.storage.projects.get('project-1');
     expect(actuals).toEqual({ sidingHeightMm: 243, sidingRodCount: null, workHours: null });
   });
+});
 
+describe('calibration', () => {
   it('updates the Bench line on a design change without another query', async () => {
     const { adapters } = await renderApp({
       projects: [buildProject({ ...FINISHED, actuals: ACTUALS })],
@@ -182,8 +202,7 @@ describe('planned against actual', () => {
 });
 
 it('reports on Project Detail the soaking rods that a design edit made unnecessary', async () => {
-  await renderApp({ projects: [buildProject()] });
-  await openProject('Log basket');
+  await renderProjectDetail();
   await pressButton('Start soaking');
   await pressButton('Edit');
   await pressButton(/^Material/);

@@ -6,9 +6,10 @@ import {
   STRUCTURES,
 } from '../../src/content/library';
 import { getRodSize } from '../../src/content/rodSizes';
+import { listIds } from '../../src/domain/arrays';
 
 it('lists six structures and then six materials', () => {
-  expect(LIBRARY_ENTRIES.map(({ id }) => id)).toEqual([
+  expect(listIds(LIBRARY_ENTRIES)).toEqual([
     'pairing',
     'randing',
     'slewing',

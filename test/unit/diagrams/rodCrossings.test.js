@@ -22,6 +22,11 @@ function sampleRod({ nodes }, position, { offsetKey, layerKey }) {
   return { offset, layer: end[layerKey] };
 }
 
+function compareLayers(firstLayer, secondLayer) {
+  if (firstLayer === secondLayer) return 'tie';
+  return firstLayer > secondLayer ? 'over' : 'under';
+}
+
 /** Lists how the first rod is painted at each point where it crosses the second, left to right. */
 function listCrossings(rodPair, view) {
   const { nodes } = rodPair[0];
@@ -34,8 +39,7 @@ function listCrossings(rodPair, view) {
   ) {
     const [first, second] = rodPair.map((rod) => sampleRod(rod, position, view));
     const sign = first && second ? Math.sign(first.offset - second.offset) : 0;
-    if (sign * previousSign < 0)
-      crossings.push(['under', 'tie', 'over'][Math.sign(first.layer - second.layer) + 1]);
+    if (sign * previousSign < 0) crossings.push(compareLayers(first.layer, second.layer));
     previousSign = sign;
   }
   return crossings;

@@ -4,6 +4,7 @@ import { GLOSSARY_TERMS } from '../../../src/content/glossary';
 import { STRUCTURES } from '../../../src/content/library';
 import { findTechnique } from '../../../src/content/techniques';
 import techniques from '../../../src/content/techniques.json';
+import { listIds } from '../../../src/domain/arrays';
 import { findFigure } from '../../../src/domain/diagrams/figures/figureLookup';
 import { calculateStrokeLayout } from '../../../src/domain/diagrams/strokeLayout';
 import { buildStrokeModel, locateRods } from '../../../src/domain/diagrams/strokeModel';
@@ -24,7 +25,7 @@ function listInvalidShapes({ shapes }) {
 }
 
 it('has a diagram for every library structure and every border', () => {
-  const termIds = [...STRUCTURES.map(({ id }) => id), ...BORDERS.map(({ termId }) => termId)];
+  const termIds = [...listIds(STRUCTURES), ...BORDERS.map(({ termId }) => termId)];
 
   expect(termIds.filter((termId) => !hasDiagram(termId))).toEqual([]);
 });
@@ -34,7 +35,7 @@ it('has no diagram for a term without a technique or figure', () => {
 });
 
 it('refers only to terms in the glossary', () => {
-  const glossaryIds = GLOSSARY_TERMS.map(({ id }) => id);
+  const glossaryIds = listIds(GLOSSARY_TERMS);
   const termIds = [...techniques, ...figures].flatMap((record) => record.termIds);
 
   expect(termIds.filter((termId) => !glossaryIds.includes(termId))).toEqual([]);

@@ -88,7 +88,7 @@ it('keeps the other photos when one of a batch fails', async () => {
   expect(await listPhotos(adapters, 'project-1')).toHaveLength(2);
 });
 
-it('reports diskFull in preference to another failure, and leaves no cached copy', async () => {
+it('reports diskFull in preference to another failure', async () => {
   const adapters = await createAdaptersWithProject();
   adapters.photoSource.setSelectionCount(2);
   adapters.photoSource.failPhoto(0);
@@ -97,6 +97,16 @@ it('reports diskFull in preference to another failure, and leaves no cached copy
   const result = await addPhotos(adapters, GALLERY_REQUEST);
 
   expect(result).toMatchObject({ savedCount: 0, failedCount: 2, error: { code: 'diskFull' } });
+});
+
+it('leaves no cached copy of a photo that fails to compress or to import', async () => {
+  const adapters = await createAdaptersWithProject();
+  adapters.photoSource.setSelectionCount(2);
+  adapters.photoSource.failPhoto(0);
+  adapters.fileStore.failWrites();
+
+  await addPhotos(adapters, GALLERY_REQUEST);
+
   expect(adapters.photoSource.cachedUris.size).toBe(0);
 });
 

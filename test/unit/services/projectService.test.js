@@ -12,6 +12,7 @@ import {
   updateProject,
 } from '../../../src/services/projectService';
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
+import { buildDesign } from '../../helpers/buildDesign';
 import { createAdaptersWithProject } from '../../helpers/storedRecords';
 
 const NOW = new Date(2026, 5, 10, 12);
@@ -77,7 +78,7 @@ it('keeps saved results when only name, notes and status change', async () => {
 
 it('recalculates saved results and the cutting list when the design changes', async () => {
   const adapters = await createAdaptersWithProject(OUTDATED_RESULTS);
-  const design = { ...DEFAULT_DESIGN, stakes: 44 };
+  const design = buildDesign({ stakes: 44 });
 
   const project = await editProject(adapters, 'project-1', { ...FIELDS, design });
 

@@ -11,12 +11,13 @@ import { loadStartupState } from '../../../src/services/startupService';
 import { changeWeavingProgress } from '../../../src/services/workshopService';
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
 import { createInjectedError } from '../../fakes/errors';
+import { buildDesign } from '../../helpers/buildDesign';
 import { mapValues } from '../../helpers/mapValues';
 import { createSqlAdapters, createSqlJsDatabase } from '../../helpers/sqlJsDatabase';
 import { listAllRecords, seedProject } from '../../helpers/storedRecords';
 
 const PROJECT_ID = 'project-1';
-const DESIGN = { ...DEFAULT_DESIGN, stakes: 30 };
+const DESIGN = buildDesign({ stakes: 30 });
 const FIELDS = { name: 'Creel', notes: 'For trout', status: 'inProgress', design: DESIGN };
 const FAULT_MODES = ['single', 'persistent'];
 const GALLERY_SELECTION_COUNT = 3;

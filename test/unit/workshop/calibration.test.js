@@ -1,12 +1,11 @@
-import { parseHours } from '../../../src/domain/actuals';
 import { calculateCalibration } from '../../../src/domain/calibration';
-import { describeCalibration, formatHours } from '../../../src/domain/descriptions/actuals';
-import { buildProject } from '../../helpers/buildProject';
+import { describeCalibration } from '../../../src/domain/descriptions/actuals';
+import { buildActuals, buildProject, buildWeavingProgress } from '../../helpers/buildProject';
 
 const DEFAULT_RESULTS = { heightMm: 264, weaverRods: 58 };
 
 function buildMeasuredProject(sidingHeightMm, overrides) {
-  const actuals = { sidingHeightMm, sidingRodCount: null, workHours: null };
+  const actuals = buildActuals({ sidingHeightMm });
   return buildProject({ status: 'finished', actuals, ...overrides });
 }
 
@@ -36,7 +35,7 @@ it('applies the ratio of a smaller basket, in inches', () => {
 });
 
 it('describes rods independently of height', () => {
-  const actuals = { sidingHeightMm: null, sidingRodCount: 64, workHours: 3 };
+  const actuals = buildActuals({ sidingRodCount: 64, workHours: 3 });
 
   expect(describeProjects([buildProject({ actuals })])).toEqual({
     height: null,
@@ -57,37 +56,9 @@ it.each([
 it.each([
   [50, 330],
   [12, 264],
-])('has ratio 1 for %i of 40 rounds counted and a height of %i mm', (siding, heightMm) => {
-  const weavingProgress = { stageId: 'finish', roundCounts: { upsett: 4, siding, topWale: 2 } };
+])('has ratio 1 for %i of 40 rounds counted and a height of %i mm', (roundCount, heightMm) => {
+  const weavingProgress = buildWeavingProgress('finish', roundCount);
   const projects = [buildMeasuredProject(heightMm, { weavingProgress })];
 
   expect(calculateCalibration(projects, '5ft').height).toEqual({ ratio: 1, sampleCount: 1 });
-});
-
-it.each([
-  '6.5',
-  '6,5',
-  '6½',
-  '6 1/2 hours',
-  '6h30',
-  '6:30',
-  '6 hrs 30 mins',
-  '6 hrs. 30 mins.',
-  '6 hours and 30 minutes',
-  '390 min',
-  ' 6.5 H ',
-])('parses "%s" as 6.5 hours', (text) => {
-  expect(parseHours(text)).toBe(6.5);
-});
-
-it.each(['', 'h', 'all day', '6:75', '6 30', '2 days'])('rejects "%s" as hours', (text) => {
-  expect(parseHours(text)).toBeNull();
-});
-
-it.each([
-  [6.5, '6 h 30 min'],
-  [3, '3 h'],
-  [0.75, '45 min'],
-])('formats %d hours as "%s"', (hours, expectedText) => {
-  expect(formatHours(hours)).toBe(expectedText);
 });

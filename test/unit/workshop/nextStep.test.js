@@ -1,5 +1,5 @@
 import { describeNextStep } from '../../../src/domain/descriptions/nextStep';
-import { buildProject } from '../../helpers/buildProject';
+import { buildProject, buildWeavingProgress } from '../../helpers/buildProject';
 
 const NOW = new Date(2027, 0, 9, 10, 0);
 
@@ -7,9 +7,8 @@ function buildPlan(day, hour) {
   return { weaveAt: new Date(2027, 0, day, hour).toISOString(), batches: [] };
 }
 
-function buildWeavingFields(stageId, siding) {
-  const weavingProgress = { stageId, roundCounts: { upsett: 4, siding, topWale: 0 } };
-  return { status: 'inProgress', weavingProgress };
+function buildWeavingFields(stageId, sidingRoundCount) {
+  return { status: 'inProgress', weavingProgress: buildWeavingProgress(stageId, sidingRoundCount) };
 }
 
 it.each([

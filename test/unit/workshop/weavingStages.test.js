@@ -1,4 +1,5 @@
 import { getTerm } from '../../../src/content/glossary';
+import { listIds } from '../../../src/domain/arrays';
 import { describeStage, describeWovenHeight } from '../../../src/domain/descriptions/weaving';
 import {
   findStageIndex,
@@ -20,7 +21,7 @@ it.each([
   [{ handleId: 'bow' }, 'base stakes upsett siding topWale border handle finish'],
   [{ upsettRoundCount: 0, topWaleRoundCount: 0 }, 'base stakes siding border finish'],
 ])('lists the stages of %j', (overrides, expectedIds) => {
-  expect(buildStages(overrides).map(({ id }) => id)).toEqual(expectedIds.split(' '));
+  expect(listIds(buildStages(overrides))).toEqual(expectedIds.split(' '));
 });
 
 it('selects the following stage when a design edit removes the current one', () => {

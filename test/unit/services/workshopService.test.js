@@ -7,13 +7,13 @@ import {
 } from '../../../src/services/workshopService';
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
 import { buildDesign } from '../../helpers/buildDesign';
+import { buildActuals } from '../../helpers/buildProject';
 import { createSqlJsStorage } from '../../helpers/sqlJsDatabase';
 import { createAdaptersWithProject, seedProject } from '../../helpers/storedRecords';
 
 const NOW = new Date('2027-01-09T10:00:00.000Z');
 const EARLIER = new Date('2027-01-09T08:00:00.000Z');
 const LATER = new Date('2027-01-09T12:00:00.000Z');
-const EMPTY_ACTUALS = { sidingHeightMm: null, sidingRodCount: null, workHours: null };
 
 beforeEach(() => jest.useFakeTimers({ now: NOW, doNotFake: ['nextTick', 'setImmediate'] }));
 afterEach(() => jest.useRealTimers());
@@ -38,7 +38,7 @@ it('does not count below zero', async () => {
 });
 
 it.each([
-  ['createProject', (adapters, fields) => createProject(adapters, fields)],
+  ['createProject', createProject],
   ['editProject', (adapters, fields) => editProject(adapters, 'project-1', fields)],
 ])('records soakedAt for the new design when %s sets soaking', async (_name, saveProject) => {
   const design = buildDesign({ materialId: 'black-maul' });
@@ -88,9 +88,9 @@ it('keeps the batch records when weaveAt changes', async () => {
 });
 
 it('stores null when every actual is null', async () => {
-  const adapters = await createAdaptersWithProject({ actuals: { ...EMPTY_ACTUALS, workHours: 4 } });
+  const adapters = await createAdaptersWithProject({ actuals: buildActuals({ workHours: 4 }) });
 
-  expect((await saveActuals(adapters, 'project-1', EMPTY_ACTUALS)).actuals).toBeNull();
+  expect((await saveActuals(adapters, 'project-1', buildActuals())).actuals).toBeNull();
 });
 
 it.each([
@@ -102,7 +102,7 @@ it.each([
 ])('rejects actuals %p', async (values) => {
   const adapters = await createAdaptersWithProject();
 
-  const write = saveActuals(adapters, 'project-1', { ...EMPTY_ACTUALS, ...values });
+  const write = saveActuals(adapters, 'project-1', buildActuals(values));
 
   await expect(write).rejects.toMatchObject({ code: 'invalidInput' });
 });

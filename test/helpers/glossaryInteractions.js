@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { changeText } from './interactions';
 
 const STAR_LABEL_PREFIX = /^Favourite /;
@@ -13,4 +12,8 @@ export function listGlossaryTerms() {
   return screen
     .queryAllByRole('checkbox', { name: STAR_LABEL_PREFIX })
     .map(({ props }) => props.accessibilityLabel.replace(STAR_LABEL_PREFIX, ''));
+}
+
+export function getFavouriteCheckbox(headword) {
+  return screen.getByRole('checkbox', { name: `Favourite ${headword}` });
 }

@@ -1,8 +1,9 @@
-import { GLOSSARY_TERMS } from '../../src/content/glossary';
-import { searchGlossary } from '../../src/domain/glossarySearch';
+import { GLOSSARY_TERMS } from '../../../src/content/glossary';
+import { listIds } from '../../../src/domain/arrays';
+import { searchGlossary } from '../../../src/domain/glossarySearch';
 
 function searchTermIds(query) {
-  return searchGlossary(query).map(({ id }) => id);
+  return listIds(searchGlossary(query));
 }
 
 it.each(['', '   '])('returns every term in A–Z order for the blank query %p', (query) => {

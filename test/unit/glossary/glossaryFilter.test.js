@@ -1,7 +1,8 @@
-import { TERM_CATEGORIES, TERM_TOPICS, getTerm } from '../../src/content/glossary';
-import { describeEmptyGlossary } from '../../src/domain/descriptions/glossary';
-import { DEFAULT_GLOSSARY_FILTER, filterGlossary } from '../../src/domain/glossaryFilter';
-import { buildGlossaryRows } from '../../src/domain/glossaryRows';
+import { TERM_CATEGORIES, TERM_TOPICS, getTerm } from '../../../src/content/glossary';
+import { listIds } from '../../../src/domain/arrays';
+import { describeEmptyGlossary } from '../../../src/domain/descriptions/glossary';
+import { DEFAULT_GLOSSARY_FILTER, filterGlossary } from '../../../src/domain/glossaryFilter';
+import { buildGlossaryRows } from '../../../src/domain/glossaryRows';
 
 const ROW_HEIGHTS = { letterHeight: 40, termHeight: 70 };
 
@@ -10,11 +11,11 @@ function buildFilter(overrides) {
 }
 
 function filterTermIds(overrides, favouriteTermIds = []) {
-  return filterGlossary(buildFilter(overrides), favouriteTermIds).map(({ id }) => id);
+  return listIds(filterGlossary(buildFilter(overrides), favouriteTermIds));
 }
 
 function listFilterCombinations() {
-  const listOptionIds = (options) => [null, ...options.map(({ id }) => id)];
+  const listOptionIds = (options) => [null, ...listIds(options)];
   return ['', 'rod', 'zzzz'].flatMap((query) =>
     listOptionIds(TERM_CATEGORIES).flatMap((category) =>
       listOptionIds(TERM_TOPICS).flatMap((topic) =>

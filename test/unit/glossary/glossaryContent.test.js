@@ -1,9 +1,10 @@
-import { BORDERS } from '../../src/content/borders';
-import { GLOSSARY_TERMS, getTerm } from '../../src/content/glossary';
-import { LIBRARY_ENTRIES, STRUCTURES, findLibraryEntry } from '../../src/content/library';
+import { BORDERS } from '../../../src/content/borders';
+import { GLOSSARY_TERMS, getTerm } from '../../../src/content/glossary';
+import { LIBRARY_ENTRIES, STRUCTURES, findLibraryEntry } from '../../../src/content/library';
+import { listIds } from '../../../src/domain/arrays';
 
 const CATEGORIES = ['base', 'border', 'finishing', 'handle', 'stake', 'wale'];
-const TERM_IDS = GLOSSARY_TERMS.map(({ id }) => id);
+const TERM_IDS = listIds(GLOSSARY_TERMS);
 const TECHNIQUES = GLOSSARY_TERMS.filter(({ steps }) => steps);
 
 function listUnknownTermIds(termIds) {
@@ -86,11 +87,11 @@ it('has steps for every stage, weave, border and handle of a bench design', () =
     ...['round-base', 'oval-base', 'square-base', 'staking-up', 'upsett', 'top-wale'],
     ...['butt-join', 'tip-join', 'french-randing', 'english-randing', 'double-french-randing'],
     ...['bow-handle', 'side-handle', 'replacing-a-stake', 'picking-off'],
-    ...STRUCTURES.map(({ id }) => id),
+    ...listIds(STRUCTURES),
     ...BORDERS.map(({ termId }) => termId),
   ];
 
-  expect(TECHNIQUES.map(({ id }) => id)).toEqual(expect.arrayContaining(expectedIds));
+  expect(listIds(TECHNIQUES)).toEqual(expect.arrayContaining(expectedIds));
 });
 
 it.each([
