@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const reactNativePlugin = require('eslint-plugin-react-native');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 const DEVICE_MODULES = [

@@ -1,5 +1,4 @@
 import { createStore, del, entries, set } from 'idb-keyval';
-
 import { AppError, ERROR_CODES } from '../../src/domain/errors';
 
 const MISSING_FILE_URI = 'data:,';

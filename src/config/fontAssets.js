@@ -1,8 +1,8 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Caveat_600SemiBold } from '@expo-google-fonts/caveat/600SemiBold';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
 export const FONT_ASSETS = {
   Caveat_600SemiBold,

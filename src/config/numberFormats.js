@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-
 import { formatLengthValue, parseLength } from '../domain/length';
 import { parseNumber } from '../domain/numbers';
 

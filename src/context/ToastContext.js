@@ -1,5 +1,4 @@
 import { createContext, use, useCallback } from 'react';
-
 import { describeWriteError } from '../domain/descriptions/writeError';
 
 export const ToastContext = createContext(null);

@@ -1,5 +1,4 @@
 import { minutesInHour } from 'date-fns/constants';
-
 import { calculateBenchResults } from './benchResults';
 import { isKnownDesign } from './design';
 import { parseNumber } from './numbers';

@@ -1,5 +1,4 @@
 import MiniSearch from 'minisearch';
-
 import { GLOSSARY_TERMS, getTerm } from '../content/glossary';
 import { listIntegers } from './arrays';
 import { normalizeSearchText } from './text';

@@ -1,5 +1,4 @@
 import { addHours } from 'date-fns/addHours';
-
 import { getMaterial } from '../content/library';
 import { getStakeSize, getWeaverSize } from './design';
 

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-
 import { useUpdateCaptions } from './queries/usePhotos';
 import { useFlushOnBackground } from './useFlushOnBackground';
 

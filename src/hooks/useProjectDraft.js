@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-
 import { useAdapters } from '../context/AdaptersContext';
 import { useShowToast, useShowWriteError } from '../context/ToastContext';
 import { hasUnsavedChanges } from '../domain/projectDraft';

@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState } from 'react';
-
 import { applyDesignChange } from '../domain/design';
 import { validateProjectName } from '../domain/project';
 import { pickChangedFields } from '../domain/projectDraft';

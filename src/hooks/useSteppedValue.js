@@ -1,5 +1,4 @@
 import { useLayoutEffect, useRef } from 'react';
-
 import { clampToRange, snapToStep } from '../domain/numbers';
 import { useHaptics } from './useHaptics';
 

@@ -1,6 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-
 import { wrapInErrorBoundary } from '../components/layout/ErrorBoundary';
 import { PhotoRecovery } from '../components/photos/PhotoRecovery';
 import { ProjectSheetProvider } from '../components/projects/sheet/ProjectSheetProvider';
@@ -11,8 +10,8 @@ import { LibraryDetailScreen } from '../screens/LibraryDetailScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { PreferencesScreen } from '../screens/PreferencesScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
-import { TermDetailScreen } from '../screens/TermDetailScreen';
 import { SoakPlanScreen } from '../screens/SoakPlanScreen';
+import { TermDetailScreen } from '../screens/TermDetailScreen';
 import { WeavingScreen } from '../screens/WeavingScreen';
 import { navigationThemes } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';

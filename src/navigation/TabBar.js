@@ -1,5 +1,4 @@
 import { useWindowDimensions, View } from 'react-native';
-
 import { Icon } from '../components/ui/Icon';
 import { TabList } from '../components/ui/TabList';
 import { Text } from '../components/ui/Text';

@@ -1,5 +1,4 @@
 import { useWindowDimensions } from 'react-native';
-
 import { BenchActions } from '../components/bench/BenchActions';
 import { BenchHeader } from '../components/bench/BenchHeader';
 import { BenchLayout } from '../components/bench/BenchLayout';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { DeleteAllDialog } from '../components/preferences/DeleteAllDialog';

@@ -3,6 +3,7 @@ import { validateProjectDates, validateProjectName, validateProjectNotes } from 
 import { applyProjectEdit, buildNewProject, buildProjectCopy } from '../domain/projectRecord';
 import { applyStatusChange } from '../domain/projectStatus';
 import { addMissingFlag, deletePendingFiles } from './photoFileService';
+import { requireRecord, updateProjectInTransaction } from './transactionHelpers';
 
 /** `filter` is `{ status, searchText, limit, offset }`, each optional. */
 export async function listProjects(adapters, filter) {
@@ -28,22 +29,6 @@ export function getProject({ storage }, projectId) {
 
 export function listMeasuredProjects({ storage }, { materialId, structureId }) {
   return storage.projects.listMeasured({ materialId, structureId });
-}
-
-export async function requireRecord(store, id) {
-  const record = await store.get(id);
-  if (!record) throw new AppError(ERROR_CODES.notFound, `No record with id: ${id}`);
-  return record;
-}
-
-export async function updateProjectInTransaction(transaction, projectId, applyChange) {
-  const now = new Date();
-  const project = await requireRecord(transaction.projects, projectId);
-  const changedProject = applyChange(project, now);
-  if (changedProject === project) return project;
-  const updatedProject = { ...changedProject, updatedAt: now.toISOString() };
-  await transaction.projects.put(updatedProject);
-  return updatedProject;
 }
 
 /** Stores `applyChange(project, now)` atomically. Returning `project` itself writes nothing. */

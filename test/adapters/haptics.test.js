@@ -1,6 +1,5 @@
 import { impactAsync, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
-
 import { createHaptics } from '../../src/adapters/haptics';
 
 jest.mock('expo-haptics', () => ({

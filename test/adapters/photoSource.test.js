@@ -4,10 +4,10 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-
 import { createFileStore } from '../../src/adapters/fileStore';
 import { createPhotoSource } from '../../src/adapters/photoSource';
-import { addPhotos, listPhotos } from '../../src/services/photoService';
+import { addPhotos } from '../../src/services/photoImportService';
+import { listPhotos } from '../../src/services/photoService';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import {
   disk,

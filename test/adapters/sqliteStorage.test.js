@@ -1,5 +1,4 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-
 import { createSqliteStorage } from '../../src/adapters/sqliteStorage';
 import { createSqlJsDatabase } from '../helpers/sqlJsDatabase';
 

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { openProject, pressButton } from './interactions';
 import { createSeededAdapters, renderApp } from './renderApp';
 import { seedProject } from './storedRecords';

@@ -1,5 +1,4 @@
 import initSqlJs from 'sql.js';
-
 import { createStorageOnDatabase } from '../../src/adapters/sqliteStorage/storage';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { openTab, pressButton, pressByRole, selectOption } from '../helpers/interactions';
 import { renderApp } from '../helpers/renderApp';
 

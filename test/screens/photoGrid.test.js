@@ -1,6 +1,5 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-
 import { createDiskFullError, createInjectedError } from '../fakes/errors';
 import { buildProject } from '../helpers/buildProject';
 import { openProject, pressButton } from '../helpers/interactions';

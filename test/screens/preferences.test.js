@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { createDiskFullError } from '../fakes/errors';
 import { buildPhoto, buildProject } from '../helpers/buildProject';
 import {

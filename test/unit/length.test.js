@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { DESIGN_RANGES } from '../../src/domain/design';
 import {
   formatApproximateLength,

@@ -1,5 +1,4 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-
 import { createStorageOnDatabase } from './storage';
 
 const DATABASE_NAME = 'withy.db';

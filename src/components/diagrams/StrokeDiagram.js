@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-
 import { calculateStrokeLayout } from '../../domain/diagrams/strokeLayout';
 import { buildStrokeModel } from '../../domain/diagrams/strokeModel';
 import { buildStrokeScene } from '../../domain/diagrams/strokeScene';

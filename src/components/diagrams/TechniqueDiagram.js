@@ -1,5 +1,4 @@
 import { memo } from 'react';
-
 import { findTechnique } from '../../content/techniques';
 import { findFigure } from '../../domain/diagrams/figures/figureLookup';
 import { Card } from '../ui/Card';

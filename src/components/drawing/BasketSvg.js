@@ -1,5 +1,4 @@
 import Svg, { Path } from 'react-native-svg';
-
 import { buildBasketPaths } from '../../domain/drawing/basketPaths';
 import { WILLOW_TONES } from '../../styles/willowTones';
 

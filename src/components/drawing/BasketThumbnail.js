@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-
-import { BasketSvg } from './BasketSvg';
 import { areDesignsEqual, normalizeDesign } from '../../domain/design';
+import { BasketSvg } from './BasketSvg';
 
 /** Decorative. design may be a stored project whose ids this version does not know. */
 export const BasketThumbnail = memo(

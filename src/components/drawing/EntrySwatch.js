@@ -1,7 +1,6 @@
 import { memo } from 'react';
-
-import { BasketThumbnail } from './BasketThumbnail';
 import { createSwatchDesign } from '../../domain/drawing/swatchDesign';
+import { BasketThumbnail } from './BasketThumbnail';
 
 /** A small basket in a library entry's material or weave. */
 export const EntrySwatch = memo(function EntrySwatch({ entry, size }) {

@@ -1,5 +1,4 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { spacing } from '../../styles/metrics';
 import { BasketParts } from '../drawing/BasketParts';

@@ -1,6 +1,5 @@
 import { useCallback, useMemo } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
-
 import { createStylesHook } from '../../context/AppearanceContext';
 import { buildGlossaryRows } from '../../domain/glossaryRows';
 import { useSetFavourite } from '../../hooks/queries/useFavourites';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-
 import { GLOSSARY_TERMS } from '../../content/glossary';
 import { DEFAULT_DESIGN } from '../../domain/design';
 import { BasketThumbnail } from '../drawing/BasketThumbnail';

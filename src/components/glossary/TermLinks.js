@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { getTerm } from '../../content/glossary';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { useOpenTerm } from '../../hooks/useOpenTerm';

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { describeKeyFigure, KIND_NAMES } from '../../domain/descriptions/libraryEntry';
 import { spacing } from '../../styles/metrics';
 import { Text } from '../ui/Text';

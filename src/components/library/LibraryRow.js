@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-
 import { KIND_NAMES } from '../../domain/descriptions/libraryEntry';
 import { tones } from '../../styles/colors';
 import { EntrySwatch } from '../drawing/EntrySwatch';

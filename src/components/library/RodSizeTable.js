@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { ROD_SIZES } from '../../content/rodSizes';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { formatSoakRange } from '../../domain/descriptions/quantities';

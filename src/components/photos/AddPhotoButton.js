@@ -1,5 +1,4 @@
 import { Linking, StyleSheet, View } from 'react-native';
-
 import { useShowToast } from '../../context/ToastContext';
 import { describeImportProgress } from '../../domain/descriptions/photos';
 import { MAX_PHOTO_COUNT } from '../../domain/project';

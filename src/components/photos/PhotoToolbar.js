@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { useSetCoverPhoto } from '../../hooks/queries/usePhotos';
 import { spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { useDeleteAllData } from '../../hooks/queries/useDeleteAllData';
 import { Banner } from '../ui/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

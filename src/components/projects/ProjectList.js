@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-
 import { describeNextStep } from '../../domain/descriptions/nextStep';
 import { useSettings } from '../../hooks/queries/useSettings';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { useAdapters } from '../../context/AdaptersContext';
 import { ConfirmDialog } from './ConfirmDialog';
 

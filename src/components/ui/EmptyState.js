@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-
 import { spacing } from '../../styles/metrics';
 import { Button } from './Button';
 import { Card } from './Card';

@@ -1,6 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
-
 import { useAppearance } from '../../context/AppearanceContext';
 
 const GLYPH_NAMES = {

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

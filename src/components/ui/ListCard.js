@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { radii, spacing } from '../../styles/metrics';
 import { buildCardSurface } from './Card';

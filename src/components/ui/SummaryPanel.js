@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { createStylesHook } from '../../context/AppearanceContext';
 import { radii, spacing } from '../../styles/metrics';
 import { Text } from './Text';

@@ -1,5 +1,4 @@
 import { Pressable, StyleSheet } from 'react-native';
-
 import { sizes } from '../../styles/metrics';
 import { dispatchPress } from './doubleTapGuard';
 

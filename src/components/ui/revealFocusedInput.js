@@ -1,5 +1,4 @@
 import { TextInput } from 'react-native';
-
 import { spacing } from '../../styles/metrics';
 
 /**

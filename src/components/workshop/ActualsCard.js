@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-
 import { createStylesHook } from '../../context/AppearanceContext';
 import { calculatePlannedFigures } from '../../domain/actuals';
 import { listActualComparisons } from '../../domain/descriptions/actuals';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { NUMBER_FORMATS } from '../../config/numberFormats';
 import { parseHours, validateActual } from '../../domain/actuals';
 import { formatHours } from '../../domain/descriptions/actuals';

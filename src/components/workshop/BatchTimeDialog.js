@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { combineDayAndTime } from '../../domain/calendarDate';
 import { DateTimeDialog } from '../ui/DateTimeDialog';
 

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-
 import { createStylesHook } from '../../context/AppearanceContext';
 import { calculateBenchResults } from '../../domain/benchResults';
 import { describeCalibration } from '../../domain/descriptions/actuals';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-
 import { describeSoakSummary } from '../../domain/descriptions/soak';
 import { buildSoakState } from '../../domain/soakState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { createStylesHook } from '../../context/AppearanceContext';
 import { formatClockTime, formatShortDay } from '../../domain/descriptions/times';
 import { radii, spacing } from '../../styles/metrics';

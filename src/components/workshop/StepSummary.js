@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { sizes, spacing } from '../../styles/metrics';
 import { IconDisc } from '../ui/IconDisc';
 import { Text } from '../ui/Text';

@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
-
 import { combineDayAndTime } from '../../domain/calendarDate';
 import { DateTimeDialog } from '../ui/DateTimeDialog';
 

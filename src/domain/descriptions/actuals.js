@@ -1,5 +1,4 @@
 import { minutesInHour } from 'date-fns/constants';
-
 import { calculateActualRatio, calculatePlannedFigures } from '../actuals';
 import { formatExpectedLength, formatLength } from '../length';
 import { formatCount } from '../text';

@@ -81,7 +81,7 @@ function createRadialWeave(scene) {
   };
 }
 
-// occlusionRatio runs from 0 for a bare base to 1 for one that the wall just hides.
+/** occlusionRatio runs from 0 for a bare base to 1 for one that the wall just hides. */
 export function createBasePanel(scene, occlusionRatio) {
   const { shape, lengthAxis, widthAxis, scale } = scene;
   const weave = shape.isRectangular ? createRectangularWeave(scene) : createRadialWeave(scene);

@@ -54,7 +54,7 @@ function calculateBareStakeHeight(design, finishedHeightMm, wovenHeightMm) {
   return Math.max(finishedHeightMm + extraMm, wovenHeightMm + extraMm / 2);
 }
 
-// The basket in mm, as far as progress has woven it.
+/** The basket in mm, as far as progress has woven it. */
 export function measureBasketShape(design, progress) {
   const { baseLengthMm, baseWidthMm, basePerimeterMm, borderHeightMm, finishedHeightMm } =
     calculateDimensions(design);

@@ -22,7 +22,7 @@ function traceArch(wall, shape, positions, riseMm) {
   return { positions, points };
 }
 
-// The centre line of each handle, on the unscaled wall.
+/** The centre line of each handle, on the unscaled wall. */
 export function traceHandleArches(wall, shape) {
   const { leftEnd, front, rightEnd, back } = OUTLINE_POSITIONS;
   const rimRatio = 1 + shape.wideningPerMm * shape.wallHeightMm;

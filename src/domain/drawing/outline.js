@@ -20,7 +20,7 @@ function traceQuadrant({ lengthMm, widthMm, isRectangular }) {
   return resamplePolyline(points, QUADRANT_STEP_COUNT);
 }
 
-// The base in plan, in mm, with y towards the viewer. The last point repeats the first.
+/** The base in plan, in mm, with y towards the viewer. The last point repeats the first. */
 export function traceOutline(shape) {
   const quadrant = traceQuadrant(shape);
   const mirroredQuadrant = quadrant.map(({ x, y }) => ({ x: -x, y })).reverse();

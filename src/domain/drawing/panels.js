@@ -114,7 +114,7 @@ function calculateStrokeBudget({ handleId, border }) {
   );
 }
 
-// Draws fewer stakes and rows than the design has where they would be illegible or over budget.
+/** Draws fewer stakes and rows than the design has where they would be illegible or over budget. */
 export function layOutPanels(scene) {
   const { shape, scale, isThumbnail } = scene;
   const panelGroups = listPanels(scene);

@@ -1,9 +1,9 @@
+import { DEFAULT_DESIGN } from '../design';
 import { layOutPanels } from './panels';
 import { createLine, joinSubpaths } from './pathData';
 import { interpolate } from './sampling';
 import { createScene } from './scene';
 import { getSurfacePoint } from './surface';
-import { DEFAULT_DESIGN } from '../design';
 
 /** Thick slewing leaves the stakes visible and contrasts with the wales. */
 export const PARTS_DESIGN = {

@@ -31,6 +31,7 @@ function formatCurves(vertices) {
     const start = vertices[index - 2];
     const middle = vertices[index - 1];
     const end = vertices[index];
+    // The control point is 2 × middle − (start + end) / 2, written relative to start.
     text +=
       formatTenths(Math.round(2 * middle.xTenths - 1.5 * start.xTenths - 0.5 * end.xTenths)) +
       formatTenths(Math.round(2 * middle.yTenths - 1.5 * start.yTenths - 0.5 * end.yTenths)) +
@@ -50,7 +51,7 @@ export function interpolateVertex(from, to, ratio) {
   };
 }
 
-// A line centred on middle and parallel to the chord from previous to next.
+/** A line centred on middle and parallel to the chord from previous to next. */
 export function createTangent(previous, middle, next, lengthRatio) {
   const xOffset = Math.round(((next.xTenths - previous.xTenths) * lengthRatio) / 2);
   const yOffset = Math.round(((next.yTenths - previous.yTenths) * lengthRatio) / 2);
@@ -73,7 +74,7 @@ export function createCurve(vertices) {
   return { start: vertices[0], end: vertices[vertices.length - 1], commands };
 }
 
-// The closed subpath between two curves that run in the same direction.
+/** The closed subpath between two curves that run in the same direction. */
 export function createStrip(edge, oppositeEdge) {
   const returnEdge = oppositeEdge.slice().reverse();
   const endCap = formatLine(edge[edge.length - 1], returnEdge[0]);

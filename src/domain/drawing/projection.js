@@ -15,7 +15,9 @@ function getElevation(shape) {
   return shape.form === 'tray' ? ELEVATIONS.tray : ELEVATIONS.basket;
 }
 
-// An orthographic view of the basket at one point a mm, with the centre of the base at the origin.
+/**
+ * An orthographic view of the basket at one point a mm, with the centre of the base at the origin.
+ */
 export function createProjection(shape) {
   const elevation = getElevation(shape);
   const yaw = YAWS[shape.form][shape.handleId];

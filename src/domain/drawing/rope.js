@@ -1,8 +1,8 @@
 // Borders and handles are ropes: strands that cross a centre line diagonally and tile its width.
+import { clampToRange, roundToMultiple } from '../numbers';
 import { createVertex } from './pathData';
 import { getNoise, mapIndexes } from './sampling';
 import { buildRodPaths } from './shading';
-import { clampToRange, roundToMultiple } from '../numbers';
 
 export const TWIST_PROFILE = {
   upper: [0.85, 1, 0.5, -0.35, -0.85],
@@ -28,8 +28,11 @@ export function countRopeSteps(length, radius, { pitchRatio, stepCountRange }) {
   return roundToMultiple(clampToRange(length / (radius * pitchRatio), stepCountRange), 2);
 }
 
-// One strand starts at every step of points. A profile gives the offsets of its two edges from the
-// centre line, in radii, at an odd number of consecutive points. A closed rope repeats its first point.
+/**
+ * One strand starts at every step of points. A profile gives the offsets of its two edges from the
+ * centre line, in radii, at an odd number of consecutive points. A closed rope repeats its first
+ * point.
+ */
 export function buildRopeStrands({ points, radius, profile, isClosed, getBrightness }) {
   const frames = addNormals(points, isClosed);
   const stepCount = points.length - 1;

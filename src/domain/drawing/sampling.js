@@ -8,7 +8,7 @@ export function mapIndexes(count, getValue) {
   return values;
 }
 
-// Returns stepCount + 1 values: both ends of the range are sampled.
+/** Returns stepCount + 1 values: both ends of the range are sampled. */
 export function sampleRange({ start, end }, stepCount, getValue) {
   return mapIndexes(stepCount + 1, (index) => getValue(interpolate(start, end, index / stepCount)));
 }
@@ -23,7 +23,7 @@ export function measurePolyline(points) {
   return measureSegments(points).reduce((total, length) => total + length, 0);
 }
 
-// Returns stepCount + 1 points at equal distances along the polyline.
+/** Returns stepCount + 1 points at equal distances along the polyline. */
 export function resamplePolyline(points, stepCount) {
   const lengths = measureSegments(points);
   let index = 0;
@@ -52,7 +52,9 @@ export function measureBounds(points) {
   };
 }
 
-// The common sine hash: deterministic noise from -1 to 1, so that a design always draws the same.
+/**
+ * The common sine hash: deterministic noise from -1 to 1, so that a design always draws the same.
+ */
 export function getNoise(firstSeed, secondSeed = 0) {
   const value = Math.sin(firstSeed * 12.9898 + secondSeed * 78.233) * 43758.5453;
   return 2 * (value - Math.floor(value)) - 1;

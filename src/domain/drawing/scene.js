@@ -1,9 +1,9 @@
+import { clampToRange } from '../numbers';
 import { measureBasketShape } from './basketShape';
 import { traceHandleArches } from './handleArches';
 import { createProjection } from './projection';
 import { measureBounds } from './sampling';
 import { findVisibleRanges, getRulingPoint } from './surface';
-import { clampToRange } from '../numbers';
 
 const MAX_THUMBNAIL_SIZE = 100;
 const MARGIN = { constant: 2, sizeRatio: 0.035 };

@@ -10,7 +10,7 @@ const OUTLINE_TONE_RATIO = 0.43;
 
 const HIGHLIGHT = { minBrightness: 0.5, edgeRatio: 0.4, lengthRatio: 0.4, opacity: 0.55 };
 
-// From 0 for a face turned away from the light to 1 for a face turned towards it.
+/** From 0 for a face turned away from the light to 1 for a face turned towards it. */
 export function getIllumination(normalAngle) {
   return ((1 + Math.cos(normalAngle - LIGHT_ANGLE)) / 2) ** 2;
 }

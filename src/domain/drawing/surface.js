@@ -58,18 +58,21 @@ export function createSurfaceQuad(surface, range, startMm, endMm) {
   ]);
 }
 
-// Splits the wall by its normal into the ranges whose outer and inner faces are towards the viewer.
-// Either is null when the wall slopes so far that only one face shows.
+/**
+ * Splits the wall by its normal into the ranges whose outer and inner faces are towards the viewer.
+ * Either is null when the wall slopes so far that only one face shows.
+ */
 export function findVisibleRanges(wall) {
   const stepCount = wall.length - 1;
-  const facesViewer = wall.slice(1).map((to, index) => {
+  const isFacingBySegment = wall.slice(1).map((to, index) => {
     const from = wall[index];
+    // The sign of the cross product of the segment and its mean ruling direction.
     return (to.y - from.y) * (from.dx + to.dx) > (to.x - from.x) * (from.dy + to.dy);
   });
-  const startIndex = facesViewer.findIndex(
-    (isFacing, index) => isFacing && !facesViewer[(index + stepCount - 1) % stepCount],
+  const startIndex = isFacingBySegment.findIndex(
+    (isFacing, index) => isFacing && !isFacingBySegment[(index + stepCount - 1) % stepCount],
   );
-  const facingCount = facesViewer.filter(Boolean).length;
+  const facingCount = isFacingBySegment.filter(Boolean).length;
   const start = Math.max(startIndex, 0) / stepCount;
   const end = start + facingCount / stepCount;
   return {

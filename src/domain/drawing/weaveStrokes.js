@@ -25,6 +25,7 @@ export function countCurves(turnAngle) {
 
 function measureTurn(surface, start, end) {
   const turn = getRuling(surface, end).normalAngle - getRuling(surface, start).normalAngle;
+  // Reduces turn to the range 0 to π, since normalAngle wraps at the end of the surface.
   return Math.acos(Math.cos(turn));
 }
 
@@ -43,10 +44,10 @@ function sampleColumn({ surface, range, pattern, columnCount, isClosed }, column
   const curveCount = countCurves(2 * halfTurn);
   return sampleRange({ start, end }, 2 * curveCount, (position) => {
     const offset = (position * columnCount - centre) / halfLength;
-    const fullness = 1 - offset * offset;
+    const taperRatio = 1 - offset * offset;
     const ruling = getRuling(surface, position);
-    ruling.x -= RELIEF * fullness * Math.cos(ruling.normalAngle);
-    return { ruling, offset, fullness };
+    ruling.x -= RELIEF * taperRatio * Math.cos(ruling.normalAngle);
+    return { ruling, offset, taperRatio };
   });
 }
 
@@ -72,11 +73,11 @@ function traceStroke(samples, centreMm, riseMm, stackOffsetMm, radiusMm) {
   const upperEdge = [];
   const lowerEdge = [];
   for (let index = 0; index < samples.length; index += 1) {
-    const { ruling, offset, fullness } = samples[index];
+    const { ruling, offset, taperRatio } = samples[index];
     const stackMm = stackOffsetMm * (1 - STACK_TAPER * offset * offset);
-    const axisMm = Math.max(centreMm + riseMm * offset + stackMm, radiusMm * fullness);
-    upperEdge.push(getRulingVertex(ruling, axisMm + radiusMm * fullness));
-    lowerEdge.push(getRulingVertex(ruling, axisMm - radiusMm * fullness));
+    const axisMm = Math.max(centreMm + riseMm * offset + stackMm, radiusMm * taperRatio);
+    upperEdge.push(getRulingVertex(ruling, axisMm + radiusMm * taperRatio));
+    lowerEdge.push(getRulingVertex(ruling, axisMm - radiusMm * taperRatio));
   }
   return { upperEdge, lowerEdge };
 }

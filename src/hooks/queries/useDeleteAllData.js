@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-
 import { useAdapters } from '../../context/AdaptersContext';
 import { useBenchActions } from '../../context/BenchDesignContext';
 import { deleteAllData } from '../../services/dataDeletionService';

@@ -1,6 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-
 import { useShowWriteError } from '../../context/ToastContext';
 
 /**

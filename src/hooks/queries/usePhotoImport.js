@@ -1,10 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useIsMutating, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
-
 import { useShowToast } from '../../context/ToastContext';
 import { describeImportResult, describePhotoError } from '../../domain/descriptions/photos';
-import { addPhotos, recoverPendingPhoto } from '../../services/photoService';
+import { addPhotos, recoverPendingPhoto } from '../../services/photoImportService';
 import { cacheKeys } from './cacheKeys';
 import { usePhotoBatchMutation } from './usePhotos';
 

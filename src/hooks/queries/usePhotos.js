@@ -1,5 +1,4 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-
 import { useAdapters } from '../../context/AdaptersContext';
 import { deletePhoto, listPhotos, setCoverPhoto, updateCaption } from '../../services/photoService';
 import { cacheKeys } from './cacheKeys';

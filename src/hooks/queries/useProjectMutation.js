@@ -1,6 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-
 import { useAdapters } from '../../context/AdaptersContext';
 import { useShowWriteError } from '../../context/ToastContext';
 import { cacheKeys } from './cacheKeys';

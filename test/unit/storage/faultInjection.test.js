@@ -4,6 +4,7 @@ import { saveBenchDesign } from '../../../src/services/benchService';
 import { deleteAllData } from '../../../src/services/dataDeletionService';
 import { deleteProjectDraft, saveProjectDraft } from '../../../src/services/draftService';
 import { setFavourite } from '../../../src/services/favouriteService';
+import { addPhotos, recoverPendingPhoto } from '../../../src/services/photoImportService';
 import * as photoService from '../../../src/services/photoService';
 import * as projectService from '../../../src/services/projectService';
 import { updateSettings } from '../../../src/services/settingsService';
@@ -25,7 +26,7 @@ const GALLERY_SELECTION_COUNT = 3;
 let populatedDiskImage;
 
 function addGalleryPhotos(adapters) {
-  return photoService.addPhotos(adapters, { projectId: PROJECT_ID, source: 'gallery' });
+  return addPhotos(adapters, { projectId: PROJECT_ID, source: 'gallery' });
 }
 
 const OPERATIONS = {
@@ -38,8 +39,7 @@ const OPERATIONS = {
     changeWeavingProgress(adapters, PROJECT_ID, { stageId: 'siding', roundDelta: 1 }),
   duplicateProject: (adapters) => projectService.duplicateProject(adapters, PROJECT_ID),
   deleteProject: (adapters) => projectService.deleteProject(adapters, PROJECT_ID),
-  addPhoto: (adapters) =>
-    photoService.addPhotos(adapters, { projectId: PROJECT_ID, source: 'camera' }),
+  addPhoto: (adapters) => addPhotos(adapters, { projectId: PROJECT_ID, source: 'camera' }),
   updateCaption: (adapters) => photoService.updateCaption(adapters, 'photo-1', 'The slath'),
   setCoverPhoto: (adapters) => photoService.setCoverPhoto(adapters, 'photo-2'),
   deletePhoto: (adapters) => photoService.deletePhoto(adapters, 'photo-1'),
@@ -101,7 +101,7 @@ async function runAndRestart({ operation, diskImage = populatedDiskImage }, inje
 
   const restarted = createSqlAdapters(database.openDatabase, fakes);
   await loadStartupState(restarted);
-  await photoService.recoverPendingPhoto(restarted);
+  await recoverPendingPhoto(restarted);
   const records = await listAllRecords(restarted.storage);
   return { outcome, state: { ...records, fileUris: [...fakes.fileStore.fileUris] } };
 }
@@ -186,10 +186,9 @@ describe.each(FAULT_MODES)('a %s fault at each call, then a restart', (mode) => 
       adapters.fileStore.fileUris.add('photos/orphan.jpg');
     });
 
-    for (const { state } of await runWithEachFault(mode, {
-      operation: loadStartupState,
-      diskImage,
-    })) {
+    const runs = await runWithEachFault(mode, { operation: loadStartupState, diskImage });
+
+    for (const { state } of runs) {
       expect(state).toMatchObject({ fileUris: ['photos/photo-1.jpg'], pendingFileDeletions: [] });
     }
   });

@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { createInMemoryStorage } from '../../fakes/inMemoryStorage';
 import { buildPhoto, buildProject } from '../../helpers/buildProject';
 import { createSqlJsStorage } from '../../helpers/sqlJsDatabase';

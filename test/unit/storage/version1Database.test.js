@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import { listIds } from '../../../src/domain/arrays';
 import { getProjectDraft } from '../../../src/services/draftService';
 import { listFavouriteTermIds } from '../../../src/services/favouriteService';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-
 import { useShowToast } from '../../../context/ToastContext';
 import { useProjectMutation } from '../../../hooks/queries/useProjectMutation';
 import { deleteProject } from '../../../services/projectService';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-
 import { useShowToast } from '../../../context/ToastContext';
 import { useOneTimeProjectMutation } from '../../../hooks/queries/useProjectMutation';
 import { duplicateProject } from '../../../services/projectService';

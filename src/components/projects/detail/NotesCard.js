@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { createStylesHook } from '../../../context/AppearanceContext';
 import { useElementSize } from '../../../hooks/useElementSize';
 import { spacing } from '../../../styles/metrics';

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { isKnownDesign } from '../../../domain/design';
 import { useSettings } from '../../../hooks/queries/useSettings';
 import { useElementSize } from '../../../hooks/useElementSize';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-
 import { describeWarning } from '../../../domain/descriptions/warnings';
 import { isKnownDesign } from '../../../domain/design';
 import { useSettings } from '../../../hooks/queries/useSettings';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-
 import { calculateBenchResults } from '../../../domain/benchResults';
 import { isKnownDesign, normalizeDesign } from '../../../domain/design';
 import { DesignFields } from '../../bench/DesignFields';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-
 import { ProjectSheetContext } from '../../../context/ProjectSheetContext';
 import { createProjectDraft } from '../../../domain/projectDraft';
 import { useProjectDraftRecovery } from '../../../hooks/useProjectDraft';
