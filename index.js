@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
+
 import { dateInput } from './src/adapters/dateInput';
 import { createFileStore } from './src/adapters/fileStore';
 import { createHaptics } from './src/adapters/haptics';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { palettes } from '../src/styles/colors';
 
 const FRAME_STYLE = { width: 390, height: 844, maxHeight: '96vh', border: 0, borderRadius: 28 };

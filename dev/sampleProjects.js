@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
+
 import { toCalendarDate } from '../src/domain/calendarDate';
 import { normalizeDesign } from '../src/domain/design';
 import { buildNewProject } from '../src/domain/projectRecord';

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+
 import { StartupGate } from './components/layout/StartupGate';
 import { createQueryClient } from './config/createQueryClient';
 import { AdaptersContext } from './context/AdaptersContext';

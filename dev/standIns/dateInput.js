@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
+
 import { useAppearance } from '../../src/context/AppearanceContext';
 import { radii, sizes, spacing } from '../../src/styles/metrics';
 import { fontFamilies } from '../../src/styles/typography';

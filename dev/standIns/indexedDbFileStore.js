@@ -1,4 +1,5 @@
 import { createStore, del, entries, set } from 'idb-keyval';
+
 import { AppError, ERROR_CODES } from '../../src/domain/errors';
 
 const MISSING_FILE_URI = 'data:,';

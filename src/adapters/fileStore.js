@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+
 import { deleteIfExists, translateWriteError } from './fileSystem';
 
 // fileUri is relative: Paths.document changes after an iOS app update.

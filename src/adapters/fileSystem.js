@@ -1,4 +1,5 @@
 import { Paths } from 'expo-file-system';
+
 import { AppError, ERROR_CODES } from '../domain/errors';
 
 const DISK_FULL_PATTERN = /ENOSPC|no space left|n[o’']t enough (free )?space|out of space/i;

@@ -6,6 +6,7 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 import { Platform } from 'react-native';
+
 import { ignoreRejection } from '../domain/errors';
 
 // Newer AndroidHaptics constants reject on older phones.

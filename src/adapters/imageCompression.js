@@ -1,4 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
 import { AppError, ERROR_CODES } from '../domain/errors';
 
 const MAX_LONG_EDGE_PX = 2048;

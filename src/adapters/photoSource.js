@@ -7,6 +7,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+
 import { AppError, ERROR_CODES } from '../domain/errors';
 import { deleteIfExists, translateWriteError } from './fileSystem';
 import { compressImage } from './imageCompression';

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+
 import { formatLengthValue, parseLength } from '../domain/length';
 import { parseNumber } from '../domain/numbers';
 

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { createContext, use, useEffect } from 'react';
 import { Appearance, StyleSheet, useColorScheme } from 'react-native';
+
 import { palettes } from '../styles/colors';
 
 export const ColorSchemeContext = createContext('light');

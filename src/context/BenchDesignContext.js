@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useMemo, useReducer } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
+
 import { applyDesignChange, DEFAULT_DESIGN, normalizeDesign } from '../domain/design';
 import { useFlushOnBackground } from '../hooks/useFlushOnBackground';
 import { saveBenchDesign } from '../services/benchService';

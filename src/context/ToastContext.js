@@ -1,4 +1,5 @@
 import { createContext, use, useCallback } from 'react';
+
 import { describeWriteError } from '../domain/descriptions/writeError';
 
 export const ToastContext = createContext(null);

@@ -1,4 +1,5 @@
 import { minutesInHour } from 'date-fns/constants';
+
 import { calculateBenchResults } from './benchResults';
 import { isKnownDesign } from './design';
 import { parseNumber } from './numbers';

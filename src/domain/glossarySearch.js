@@ -1,4 +1,5 @@
 import MiniSearch from 'minisearch';
+
 import { GLOSSARY_TERMS, getTerm } from '../content/glossary';
 import { listIntegers } from './arrays';
 import { normalizeSearchText } from './text';

@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+
 import { getMaterial } from '../content/library';
 import { getStakeSize, getWeaverSize } from './design';
 

@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { max as findLatestDate } from 'date-fns/max';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+
 import { listSoakDurations, scheduleBatch } from './soakSchedule';
 
 // Cold water and old stock take longer, so a batch is over-soaked only well after its longest time.

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
+
 import { useUpdateCaptions } from './queries/usePhotos';
 import { useFlushOnBackground } from './useFlushOnBackground';
 

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
+
 import { useAdapters } from '../context/AdaptersContext';
 import { useShowToast, useShowWriteError } from '../context/ToastContext';
 import { hasUnsavedChanges } from '../domain/projectDraft';

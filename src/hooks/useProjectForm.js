@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+
 import { applyDesignChange } from '../domain/design';
 import { validateProjectName } from '../domain/project';
 import { pickChangedFields } from '../domain/projectDraft';

@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
+
 import { useElementSize } from './useElementSize';
 
 /** Scrolls away the summary panel above a list's search field, so that rows clear the keyboard. */

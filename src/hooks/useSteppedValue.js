@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
+
 import { clampToRange, snapToStep } from '../domain/numbers';
 import { useHaptics } from './useHaptics';
 

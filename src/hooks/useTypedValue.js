@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
+
 import { clampToRange, snapToStep } from '../domain/numbers';
 import { useHaptics } from './useHaptics';
 

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
 import { wrapInErrorBoundary } from '../components/layout/ErrorBoundary';
 import { PhotoRecovery } from '../components/photos/PhotoRecovery';
 import { ProjectSheetProvider } from '../components/projects/sheet/ProjectSheetProvider';

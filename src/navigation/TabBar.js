@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+
 import { Icon } from '../components/ui/Icon';
 import { TabList } from '../components/ui/TabList';
 import { Text } from '../components/ui/Text';

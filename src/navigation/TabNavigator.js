@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
 import { wrapInErrorBoundary } from '../components/layout/ErrorBoundary';
 import { BenchScreen } from '../screens/BenchScreen';
 import { GlossaryScreen } from '../screens/GlossaryScreen';

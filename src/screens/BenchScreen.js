@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+
 import { BenchActions } from '../components/bench/BenchActions';
 import { BenchHeader } from '../components/bench/BenchHeader';
 import { BenchLayout } from '../components/bench/BenchLayout';

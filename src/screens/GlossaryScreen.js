@@ -1,4 +1,5 @@
 import { useCallback, useDeferredValue, useMemo, useReducer } from 'react';
+
 import { EmptyGlossary } from '../components/glossary/EmptyGlossary';
 import { GlossaryHeader } from '../components/glossary/GlossaryHeader';
 import { GlossaryList } from '../components/glossary/GlossaryList';

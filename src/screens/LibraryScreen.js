@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+
 import { EntrySwatch } from '../components/drawing/EntrySwatch';
 import { Screen } from '../components/layout/Screen';
 import { LibraryRow } from '../components/library/LibraryRow';

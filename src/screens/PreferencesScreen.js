@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { DeleteAllDialog } from '../components/preferences/DeleteAllDialog';

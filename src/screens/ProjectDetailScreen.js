@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
+
 import { Screen } from '../components/layout/Screen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { PhotoGrid } from '../components/photos/PhotoGrid';

@@ -1,4 +1,5 @@
 import { useDeferredValue, useState } from 'react';
+
 import { Screen } from '../components/layout/Screen';
 import { NewProjectButton } from '../components/projects/NewProjectButton';
 import { ProjectFilters } from '../components/projects/ProjectFilters';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { listGlossaryTerms, searchTerms } from '../helpers/glossaryInteractions';
 import { openTab, pressByRole } from '../helpers/interactions';
 import { renderApp, restartApp } from '../helpers/renderApp';

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
+
 import { searchTerms } from '../helpers/glossaryInteractions';
 import { changeText, openTab, pressButton } from '../helpers/interactions';
 import { addPhotoFrom, openProjectWithPhotos } from '../helpers/photoInteractions';

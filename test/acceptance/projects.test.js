@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { changeText, openTab, pressButton, selectOption } from '../helpers/interactions';
 import { renderProjectDetail } from '../helpers/projectInteractions';
 import { renderApp } from '../helpers/renderApp';

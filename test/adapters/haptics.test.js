@@ -1,5 +1,6 @@
 import { impactAsync, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
+
 import { createHaptics } from '../../src/adapters/haptics';
 
 jest.mock('expo-haptics', () => ({

@@ -4,6 +4,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+
 import { createFileStore } from '../../src/adapters/fileStore';
 import { createPhotoSource } from '../../src/adapters/photoSource';
 import { addPhotos } from '../../src/services/photoImportService';

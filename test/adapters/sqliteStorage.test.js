@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+
 import { createSqliteStorage } from '../../src/adapters/sqliteStorage';
 import { createSqlJsDatabase } from '../helpers/sqlJsDatabase';
 

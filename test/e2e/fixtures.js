@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/ui/doubleTapGuard';
 
 /** Fails any test during which the page logs an error or throws. */

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import { BORDERS } from '../../src/content/borders';
 import { MATERIALS, STRUCTURES } from '../../src/content/library';
 import { ROD_SIZES } from '../../src/content/rodSizes';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { changeText } from './interactions';
 
 const STAR_LABEL_PREFIX = /^Favourite /;

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, BackHandler } from 'react-native';
+
 import { advanceTime } from './renderApp';
 
 /** Fires an event, then flushes the writes and reads that it started. */

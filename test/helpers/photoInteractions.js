@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { openProject, pressButton } from './interactions';
 import { createSeededAdapters, renderApp } from './renderApp';
 import { seedProject } from './storedRecords';

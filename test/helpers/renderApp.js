@@ -1,5 +1,6 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+
 import { App } from '../../src/App';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';

@@ -1,4 +1,5 @@
 import initSqlJs from 'sql.js';
+
 import { createStorageOnDatabase } from '../../src/adapters/sqliteStorage/storage';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 

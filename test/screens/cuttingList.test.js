@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { buildProject } from '../helpers/buildProject';
 import {
   changeText,

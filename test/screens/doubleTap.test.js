@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { fireAndFlush, openTab, pressButton, pressRepeatedly } from '../helpers/interactions';
 import { renderProjectDetail } from '../helpers/projectInteractions';
 import { advanceTime, renderApp } from '../helpers/renderApp';

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
+
 import { BasketDrawing } from '../../src/components/drawing/BasketDrawing';
 import { BasketParts } from '../../src/components/drawing/BasketParts';
 import { BasketThumbnail } from '../../src/components/drawing/BasketThumbnail';

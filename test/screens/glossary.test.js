@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
+
 import { createDiskFullError } from '../fakes/errors';
 import {
   getFavouriteCheckbox,

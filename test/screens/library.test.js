@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { openTab, pressButton, pressByRole, selectOption } from '../helpers/interactions';
 import { renderApp } from '../helpers/renderApp';
 

@@ -1,5 +1,6 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+
 import { createDiskFullError, createInjectedError } from '../fakes/errors';
 import { buildProject } from '../helpers/buildProject';
 import { openProject, pressButton } from '../helpers/interactions';

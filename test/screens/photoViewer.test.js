@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
+
 import { createDiskFullError } from '../fakes/errors';
 import {
   changeAppState,

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { createDiskFullError } from '../fakes/errors';
 import { buildPhoto, buildProject } from '../helpers/buildProject';
 import {

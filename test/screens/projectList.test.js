@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+
 import { buildPhoto, buildProject } from '../helpers/buildProject';
 import {
   fireAndFlush,

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+
 import { createDiskFullError } from '../fakes/errors';
 import {
   changeAppState,

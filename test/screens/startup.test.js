@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
+
 import { createInjectedError } from '../fakes/errors';
 import { buildProject } from '../helpers/buildProject';
 import { openTab, pressButton } from '../helpers/interactions';

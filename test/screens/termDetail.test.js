@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { getFavouriteCheckbox, searchTerms } from '../helpers/glossaryInteractions';
 import { openTab, pressButton, pressByRole } from '../helpers/interactions';
 import { renderApp } from '../helpers/renderApp';

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
+
 import packageJson from '../../package.json';
 
 /** Resolves the config with its plugins applied, as a native build does. */

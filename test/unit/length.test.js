@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import { DESIGN_RANGES } from '../../src/domain/design';
 import {
   formatApproximateLength,

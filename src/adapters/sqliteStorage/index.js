@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+
 import { createStorageOnDatabase } from './storage';
 
 const DATABASE_NAME = 'withy.db';

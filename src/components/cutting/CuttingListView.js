@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { NUMBER_FORMATS } from '../../config/numberFormats';
 import { scaleCuttingList } from '../../domain/cuttingList';
 import { describeFinishedHeight, describeSizeTotal } from '../../domain/descriptions/cuttingTotals';

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
+
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { DIAGRAM_COLORS } from '../../styles/diagramColors';
 import { spacing } from '../../styles/metrics';

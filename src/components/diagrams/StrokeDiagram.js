@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
 import { calculateStrokeLayout } from '../../domain/diagrams/strokeLayout';
 import { buildStrokeModel } from '../../domain/diagrams/strokeModel';
 import { buildStrokeScene } from '../../domain/diagrams/strokeScene';

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+
 import { findTechnique } from '../../content/techniques';
 import { findFigure } from '../../domain/diagrams/figures/figureLookup';
 import { Card } from '../ui/Card';

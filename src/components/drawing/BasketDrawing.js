@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { Path } from 'react-native-svg';
+
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { describeBasketDrawing } from '../../domain/descriptions/drawing';
 import { areDesignsEqual } from '../../domain/design';

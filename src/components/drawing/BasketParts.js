@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
+
 import { useAppearance } from '../../context/AppearanceContext';
 import { layOutPartLabels, PARTS_DESIGN } from '../../domain/drawing/partLabels';
 import { clampToRange } from '../../domain/numbers';

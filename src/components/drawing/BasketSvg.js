@@ -1,4 +1,5 @@
 import Svg, { Path } from 'react-native-svg';
+
 import { buildBasketPaths } from '../../domain/drawing/basketPaths';
 import { WILLOW_TONES } from '../../styles/willowTones';
 

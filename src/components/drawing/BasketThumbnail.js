@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+
 import { areDesignsEqual, normalizeDesign } from '../../domain/design';
 import { BasketSvg } from './BasketSvg';
 

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+
 import { createSwatchDesign } from '../../domain/drawing/swatchDesign';
 import { BasketThumbnail } from './BasketThumbnail';
 

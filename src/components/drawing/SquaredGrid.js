@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+
 import { useAppearance } from '../../context/AppearanceContext';
 import { useElementSize } from '../../hooks/useElementSize';
 

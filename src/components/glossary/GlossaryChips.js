@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { TERM_CATEGORIES, TERM_TOPICS } from '../../content/glossary';
 import { spacing } from '../../styles/metrics';
 import { Chip } from '../ui/Chip';

@@ -1,4 +1,5 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { spacing } from '../../styles/metrics';
 import { BasketParts } from '../drawing/BasketParts';

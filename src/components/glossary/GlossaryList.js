@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { buildGlossaryRows } from '../../domain/glossaryRows';
 import { useSetFavourite } from '../../hooks/queries/useFavourites';

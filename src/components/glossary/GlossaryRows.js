@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { describeTermKind, getFirstSentence } from '../../domain/descriptions/glossary';
 import { sizes, spacing } from '../../styles/metrics';

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+
 import { GLOSSARY_TERMS } from '../../content/glossary';
 import { DEFAULT_DESIGN } from '../../domain/design';
 import { BasketThumbnail } from '../drawing/BasketThumbnail';

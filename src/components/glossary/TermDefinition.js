@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { listTermLabels } from '../../domain/descriptions/glossary';
 import { spacing } from '../../styles/metrics';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { getTerm } from '../../content/glossary';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { useOpenTerm } from '../../hooks/useOpenTerm';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ErrorBoundary as ReactErrorBoundary } from 'react-error-boundary';
+
 import { ErrorState } from '../ui/ErrorState';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import paperGrain from '../../../assets/paper-grain.png';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { sizes, spacing } from '../../styles/metrics';

@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+
 import { FONT_ASSETS } from '../../config/fontAssets';
 import { AppearanceProvider } from '../../context/AppearanceContext';
 import { BenchDesignProvider } from '../../context/BenchDesignContext';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { describeKeyFigure, KIND_NAMES } from '../../domain/descriptions/libraryEntry';
 import { spacing } from '../../styles/metrics';
 import { Text } from '../ui/Text';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { KIND_NAMES } from '../../domain/descriptions/libraryEntry';
 import { tones } from '../../styles/colors';
 import { EntrySwatch } from '../drawing/EntrySwatch';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { ROD_SIZES } from '../../content/rodSizes';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { formatSoakRange } from '../../domain/descriptions/quantities';

@@ -1,4 +1,5 @@
 import { Linking, StyleSheet, View } from 'react-native';
+
 import { useShowToast } from '../../context/ToastContext';
 import { describeImportProgress } from '../../domain/descriptions/photos';
 import { MAX_PHOTO_COUNT } from '../../domain/project';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { buildPhotoLabel } from '../../domain/descriptions/photos';
 import { usePhotos } from '../../hooks/queries/usePhotos';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { buildPhotoLabel, describePhotoPosition } from '../../domain/descriptions/photos';
 import { MAX_PHOTO_COUNT } from '../../domain/project';
 import { usePhotos } from '../../hooks/queries/usePhotos';

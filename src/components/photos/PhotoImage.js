@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { spacing } from '../../styles/metrics';

@@ -1,6 +1,7 @@
 import { createContext, memo, use, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, Gallery, ResumableZoom } from 'react-native-zoom-toolkit';
+
 import { buildPhotoLabel, describePhotoPosition } from '../../domain/descriptions/photos';
 import { useElementSize } from '../../hooks/useElementSize';
 import { spacing } from '../../styles/metrics';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { useShowToast } from '../../context/ToastContext';
 import { describeRecoveredPhotos } from '../../domain/descriptions/photos';
 import { usePhotoRecovery } from '../../hooks/queries/usePhotoImport';

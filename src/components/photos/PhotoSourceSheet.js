@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { useFontScale } from '../../hooks/useFontScale';
 import { sizes, spacing } from '../../styles/metrics';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { useSetCoverPhoto } from '../../hooks/queries/usePhotos';
 import { spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { useDeleteAllData } from '../../hooks/queries/useDeleteAllData';
 import { Banner } from '../ui/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

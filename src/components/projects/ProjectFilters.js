@@ -1,5 +1,6 @@
 import { startTransition, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
+
 import { PROJECT_STATUSES } from '../../domain/projectStatus';
 import { ChipGroup } from '../ui/ChipGroup';
 import { SearchField } from '../ui/SearchField';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+
 import { describeNextStep } from '../../domain/descriptions/nextStep';
 import { useSettings } from '../../hooks/queries/useSettings';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

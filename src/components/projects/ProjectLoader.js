@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { useProject } from '../../hooks/queries/useProject';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';

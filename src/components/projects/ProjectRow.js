@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { getStatusName } from '../../domain/descriptions/project';
 import { formatLength } from '../../domain/length';
 import { spacing } from '../../styles/metrics';

@@ -1,4 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
+
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { radii, spacing } from '../../styles/metrics';
 import { Icon } from './Icon';

@@ -1,5 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { spacing } from '../../styles/metrics';
 
 /** Buttons side by side. They wrap onto their own lines when their labels do not fit. */

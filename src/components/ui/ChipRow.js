@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+
 import { spacing } from '../../styles/metrics';
 
 /** A labelled group of Chips. Wraps, or scrolls edge to edge if isScrollable. */

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { ConfirmDialog } from './ConfirmDialog';
 

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+
 import { spacing } from '../../styles/metrics';
 import { Button } from './Button';
 import { Card } from './Card';

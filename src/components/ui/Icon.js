@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
+
 import { useAppearance } from '../../context/AppearanceContext';
 
 const GLYPH_NAMES = {

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

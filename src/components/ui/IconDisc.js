@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { useAppearance } from '../../context/AppearanceContext';
 import { tones } from '../../styles/colors';
 import { radii } from '../../styles/metrics';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { radii, spacing } from '../../styles/metrics';
 import { buildCardSurface } from './Card';

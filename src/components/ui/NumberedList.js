@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { RuledRow } from './RuledRow';
 import { Text } from './Text';
 

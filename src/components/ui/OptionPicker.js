@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { spacing } from '../../styles/metrics';
 import { Icon } from './Icon';
 import { OptionList } from './OptionList';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { useAppearance } from '../../context/AppearanceContext';
 import { radii, spacing } from '../../styles/metrics';
 import { Text } from './Text';

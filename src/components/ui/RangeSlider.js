@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { Platform, View } from 'react-native';
+
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { radii, sizes, spacing } from '../../styles/metrics';
 

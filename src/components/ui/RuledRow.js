@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../styles/metrics';

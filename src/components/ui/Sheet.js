@@ -2,6 +2,7 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetTextInput } from '@go
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { BackHandler, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { useRegisterOpenSheet } from './SheetProvider';

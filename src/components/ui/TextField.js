@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { countCharacters, truncateText } from '../../domain/text';
 import { radii, spacing } from '../../styles/metrics';

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { TextInput as NativeTextInput } from 'react-native';
+
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { MAX_FONT_SCALE } from '../../hooks/useFontScale';
 import { sizes } from '../../styles/metrics';

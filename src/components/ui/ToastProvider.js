@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { ToastContext } from '../../context/ToastContext';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';

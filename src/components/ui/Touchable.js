@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+
 import { sizes } from '../../styles/metrics';
 import { dispatchPress } from './doubleTapGuard';
 

@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+
 import { spacing } from '../../styles/metrics';
 
 /**

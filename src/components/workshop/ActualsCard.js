@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { calculatePlannedFigures } from '../../domain/actuals';
 import { listActualComparisons } from '../../domain/descriptions/actuals';

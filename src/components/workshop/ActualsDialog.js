@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { NUMBER_FORMATS } from '../../config/numberFormats';
 import { parseHours, validateActual } from '../../domain/actuals';
 import { formatHours } from '../../domain/descriptions/actuals';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { getRodSize } from '../../content/rodSizes';
 import { formatSoakRange } from '../../domain/descriptions/quantities';
 import { listBatchSteps } from '../../domain/descriptions/soak';

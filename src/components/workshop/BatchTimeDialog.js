@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { combineDayAndTime } from '../../domain/calendarDate';
 import { DateTimeDialog } from '../ui/DateTimeDialog';
 

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { calculateBenchResults } from '../../domain/benchResults';
 import { describeCalibration } from '../../domain/descriptions/actuals';

@@ -1,5 +1,6 @@
 import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { useElementSize } from '../../hooks/useElementSize';
 import { BasketDrawing } from '../drawing/BasketDrawing';
 import { SquaredGrid } from '../drawing/SquaredGrid';

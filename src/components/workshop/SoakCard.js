@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { describeSoakSummary } from '../../domain/descriptions/soak';
 import { buildSoakState } from '../../domain/soakState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

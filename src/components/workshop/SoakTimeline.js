@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { formatClockTime, formatShortDay } from '../../domain/descriptions/times';
 import { radii, spacing } from '../../styles/metrics';

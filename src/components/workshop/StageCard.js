@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { describeStage } from '../../domain/descriptions/weaving';
 import { useSettings } from '../../hooks/queries/useSettings';
 import { useOpenTerm } from '../../hooks/useOpenTerm';

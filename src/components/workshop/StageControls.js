@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { describeFollowingStage, STAGE_NAMES } from '../../domain/descriptions/weaving';
 import { useProjectMutation } from '../../hooks/queries/useProjectMutation';
 import { changeProjectStatus } from '../../services/projectService';

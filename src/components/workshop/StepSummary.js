@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { sizes, spacing } from '../../styles/metrics';
 import { IconDisc } from '../ui/IconDisc';
 import { Text } from '../ui/Text';

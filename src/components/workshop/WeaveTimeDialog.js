@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
+
 import { combineDayAndTime } from '../../domain/calendarDate';
 import { DateTimeDialog } from '../ui/DateTimeDialog';
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+
 import { describeFollowingStage, describeStagePosition } from '../../domain/descriptions/weaving';
 import { isSoakRequired } from '../../domain/soakSchedule';
 import {

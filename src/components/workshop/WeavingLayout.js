@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
 import { sizes, spacing } from '../../styles/metrics';
 
 const MIN_STACKED_HEIGHT = 560;

@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+
 import { createStylesHook } from '../../context/AppearanceContext';
 import { radii, spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';

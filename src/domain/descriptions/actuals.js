@@ -1,4 +1,5 @@
 import { minutesInHour } from 'date-fns/constants';
+
 import { calculateActualRatio, calculatePlannedFigures } from '../actuals';
 import { formatExpectedLength, formatLength } from '../length';
 import { formatCount } from '../text';

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { calculateCalibration } from '../../domain/calibration';
 import { getWeaverSize } from '../../domain/design';

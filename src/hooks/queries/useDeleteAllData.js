@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { useBenchActions } from '../../context/BenchDesignContext';
 import { deleteAllData } from '../../services/dataDeletionService';

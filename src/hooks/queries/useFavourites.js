@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { listFavouriteTermIds, setFavourite } from '../../services/favouriteService';
 import { cacheKeys } from './cacheKeys';

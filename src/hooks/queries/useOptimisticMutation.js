@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
+
 import { useShowWriteError } from '../../context/ToastContext';
 
 /**

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useIsMutating, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
+
 import { useShowToast } from '../../context/ToastContext';
 import { describeImportResult, describePhotoError } from '../../domain/descriptions/photos';
 import { addPhotos, recoverPendingPhoto } from '../../services/photoImportService';

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { deletePhoto, listPhotos, setCoverPhoto, updateCaption } from '../../services/photoService';
 import { cacheKeys } from './cacheKeys';

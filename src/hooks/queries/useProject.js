@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { getProject } from '../../services/projectService';
 import { cacheKeys } from './cacheKeys';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { countProjectsByStatus, listProjects } from '../../services/projectService';
 import { cacheKeys } from './cacheKeys';

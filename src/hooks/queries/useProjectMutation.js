@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { useShowWriteError } from '../../context/ToastContext';
 import { cacheKeys } from './cacheKeys';

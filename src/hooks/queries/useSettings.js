@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { getSettings, updateSettings } from '../../services/settingsService';
 import { cacheKeys } from './cacheKeys';

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { loadStartupState } from '../../services/startupService';
 import { cacheKeys } from './cacheKeys';

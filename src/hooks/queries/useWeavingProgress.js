@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
+
 import { useAdapters } from '../../context/AdaptersContext';
 import { applyProgressChange, getWeavingProgress } from '../../domain/weavingProgress';
 import { getProject } from '../../services/projectService';

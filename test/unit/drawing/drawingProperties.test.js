@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import { buildBasketPaths } from '../../../src/domain/drawing/basketPaths';
 import { layOutDimensions } from '../../../src/domain/drawing/dimensionLines';
 import { assertProperty } from '../../helpers/assertProperty';

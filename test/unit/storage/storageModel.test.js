@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import { createInMemoryStorage } from '../../fakes/inMemoryStorage';
 import { buildPhoto, buildProject } from '../../helpers/buildProject';
 import { createSqlJsStorage } from '../../helpers/sqlJsDatabase';

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+
 import { listIds } from '../../../src/domain/arrays';
 import { getProjectDraft } from '../../../src/services/draftService';
 import { listFavouriteTermIds } from '../../../src/services/favouriteService';

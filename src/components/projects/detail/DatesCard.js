@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+
 import { createStylesHook } from '../../../context/AppearanceContext';
 import { parseCalendarDate, toCalendarDate } from '../../../domain/calendarDate';
 import { formatCalendarDate } from '../../../domain/descriptions/times';

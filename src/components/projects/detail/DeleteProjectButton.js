@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+
 import { useShowToast } from '../../../context/ToastContext';
 import { useProjectMutation } from '../../../hooks/queries/useProjectMutation';
 import { deleteProject } from '../../../services/projectService';

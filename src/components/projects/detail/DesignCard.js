@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+
 import { createStylesHook } from '../../../context/AppearanceContext';
 import { useBenchActions, useBenchDesign } from '../../../context/BenchDesignContext';
 import { useShowToast } from '../../../context/ToastContext';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { useShowToast } from '../../../context/ToastContext';
 import { useOneTimeProjectMutation } from '../../../hooks/queries/useProjectMutation';
 import { duplicateProject } from '../../../services/projectService';

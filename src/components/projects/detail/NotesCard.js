@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { createStylesHook } from '../../../context/AppearanceContext';
 import { useElementSize } from '../../../hooks/useElementSize';
 import { spacing } from '../../../styles/metrics';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { isKnownDesign } from '../../../domain/design';
 import { useSettings } from '../../../hooks/queries/useSettings';
 import { useElementSize } from '../../../hooks/useElementSize';

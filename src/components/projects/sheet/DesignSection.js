@@ -1,4 +1,5 @@
 import { memo } from 'react';
+
 import { calculateBenchResults } from '../../../domain/benchResults';
 import { isKnownDesign, normalizeDesign } from '../../../domain/design';
 import { DesignFields } from '../../bench/DesignFields';

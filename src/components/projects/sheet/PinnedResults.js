@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+
 import { createStylesHook } from '../../../context/AppearanceContext';
 import { calculateBenchResults } from '../../../domain/benchResults';
 import { buildCuttingList } from '../../../domain/cuttingList';

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { describeWriteError } from '../../../domain/descriptions/writeError';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../../domain/project';
 import { hasUnsavedChanges } from '../../../domain/projectDraft';

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
+
 import { useProjectDraft } from '../../../hooks/useProjectDraft';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Sheet } from '../../ui/Sheet';

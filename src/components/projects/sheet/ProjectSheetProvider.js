@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+
 import { ProjectSheetContext } from '../../../context/ProjectSheetContext';
 import { createProjectDraft } from '../../../domain/projectDraft';
 import { useProjectDraftRecovery } from '../../../hooks/useProjectDraft';
