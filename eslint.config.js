@@ -35,6 +35,15 @@ const importZones = [
   { target: ['./src', './index.js'], from: ['./dev', './test', './benchmarks'] },
 ];
 
+// Node built-ins, then packages, then relative paths from the most distant to the nearest.
+const importOrder = {
+  groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+  pathGroups: [{ pattern: './**', group: 'parent', position: 'after' }],
+  distinctGroup: false,
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc', caseInsensitive: true },
+};
+
 const restrictedSyntax = [
   { selector: "Literal[value='web']", message: 'Browser-only code belongs in dev/.' },
   {
@@ -63,11 +72,13 @@ module.exports = defineConfig([
   {
     plugins: { 'react-native': reactNativePlugin },
     rules: {
+      curly: ['error', 'multi-line'],
       'max-lines': ['error', 249],
       'max-lines-per-function': ['error', 79],
       'no-empty': 'error',
       'no-nested-ternary': 'error',
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/order': ['error', importOrder],
       'react-native/no-inline-styles': 'error',
     },
   },
