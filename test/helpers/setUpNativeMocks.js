@@ -8,4 +8,4 @@ jest.mock('expo-keep-awake', () => require('../fakes/expo/keepAwake'));
 
 // These two take a third of the cold transform time, and only the Photo Viewer's tests render them.
 jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => false }));
-jest.mock('react-native-zoom-toolkit', () => ({}));
+jest.mock('react-native-zoom-toolkit', () => ({ Gallery: () => null }));
