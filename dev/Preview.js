@@ -19,7 +19,8 @@ async function createPreviewAdapters() {
     dateInput,
   };
   if (new URLSearchParams(window.location.search).has('sample')) await loadSampleProjects(adapters);
-  // Browser tests and benchmarks reach the adapters through this global.
+  // Browser tests and benchmarks reach the adapters through these globals.
+  await window.prepareWithyAdapters?.(adapters);
   window.withyAdapters = adapters;
   return adapters;
 }
