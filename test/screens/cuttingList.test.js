@@ -55,6 +55,18 @@ it('shows the shortfall on the row of stakes that are too short', async () => {
   expect(screen.getByRole('link', { name: /^Stakes.*79 mm too short$/ })).toBeOnTheScreen();
 });
 
+it('rounds the shortfall to a quarter inch when units is in', async () => {
+  await openBenchCuttingList({ design: { rounds: 130 }, settings: { units: 'in' } });
+
+  expect(screen.getByText('Rods about 3 in too short')).toBeOnTheScreen();
+});
+
+it('joins a number to its unit with a no-break space', async () => {
+  await openBenchCuttingList();
+
+  expect(screen.getByText(/330\u00a0mm tall/, { normalizer: String })).toBeOnTheScreen();
+});
+
 it('shows no weight or soak time for hazel', async () => {
   await openBenchCuttingList({ design: { materialId: 'hazel' } });
 

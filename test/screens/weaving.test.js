@@ -174,7 +174,7 @@ it('holds the wake lock only while weaving mode has focus', async () => {
 it('finishes the project and adds a photo from the last stage', async () => {
   const { adapters } = await renderSiding(40);
 
-  await pressButton('Finish stage');
+  await openTab('Finish');
   await pressButton('Finish the basket');
   await pressButton('Add photo');
   await pressButton('Gallery');

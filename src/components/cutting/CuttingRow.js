@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getRodSize } from '../../content/rodSizes';
 import { describeCuttingRow } from '../../domain/descriptions/cuttingList';
 import { formatCount } from '../../domain/text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenTerm } from '../../hooks/useOpenTerm';
 import { spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';
@@ -13,6 +14,7 @@ import { Touchable } from '../ui/Touchable';
 
 export function CuttingRow({ row, digitCount, units }) {
   const openTerm = useOpenTerm();
+  const isLargeText = useIsLargeText();
   const { title, detail, termId, shortfall } = describeCuttingRow(row, units);
   const sizeLabel = getRodSize(row.sizeId).label;
   const heading = `${title}: ${formatCount(row.rodCount, 'rod')} of ${sizeLabel}`;
@@ -40,7 +42,7 @@ export function CuttingRow({ row, digitCount, units }) {
             </Text>
             {shortfall ? <ToneBadge label={shortfall} tone="warning" /> : null}
           </View>
-          <Icon name="info" size={20} color="textSecondary" />
+          {!isLargeText && <Icon name="info" size={20} color="textSecondary" />}
         </View>
       </RuledRow>
     </Touchable>

@@ -1,30 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/metrics';
 import { IconButton } from '../ui/IconButton';
+import { LimitedFontScale } from '../ui/LimitedFontScale';
 import { Text } from '../ui/Text';
 import { contentColumnStyle } from './Screen';
 
 /** Header of a pushed screen: Back, the title, and children as trailing actions. */
-export function ScreenHeader({ title, children }) {
+export const ScreenHeader = memo(function ScreenHeader({ title, isFullWidth = false, children }) {
   const navigation = useNavigation();
   return (
-    <View style={[contentColumnStyle, styles.header]}>
+    <View style={[contentColumnStyle, styles.header, isFullWidth && styles.fullWidth]}>
       <IconButton icon="back" label="Back" size={28} onPress={navigation.goBack} />
-      <Text
-        preset="title"
-        role="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      {children}
+      <LimitedFontScale>
+        <Text preset="title" role="heading" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {children}
+      </LimitedFontScale>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {
@@ -33,5 +31,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
   },
+  fullWidth: { maxWidth: '100%' },
   title: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ROD_SIZES } from '../../content/rodSizes';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { formatSoakRange } from '../../domain/descriptions/quantities';
-import { formatLength } from '../../domain/length';
+import { formatExpectedLength, formatLength } from '../../domain/length';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/metrics';
 import { Text } from '../ui/Text';
@@ -12,7 +12,11 @@ import { ValueList } from '../ui/ValueList';
 function listColumns({ soakHourRangeBySizeId }, units) {
   const columns = [
     { title: 'Butt', flex: 4, formatCell: (size) => formatLength(size.buttDiameterMm, units) },
-    { title: 'Usable', flex: 5, formatCell: (size) => formatLength(size.usableLengthMm, units) },
+    {
+      title: 'Usable',
+      flex: 5,
+      formatCell: (size) => formatExpectedLength(size.usableLengthMm, units),
+    },
   ];
   if (!soakHourRangeBySizeId) return columns;
 

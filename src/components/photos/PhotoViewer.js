@@ -42,7 +42,7 @@ export function PhotoViewer({ photos, initialPhotoId, coverPhotoId }) {
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader title={position}>
+        <ScreenHeader title={position} isFullWidth>
           {isEditing && <Button label="Done" variant="plain" onPress={finishEditing} />}
         </ScreenHeader>
       }

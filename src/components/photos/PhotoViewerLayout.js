@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { spacing } from '../../styles/metrics';
 import { contentColumnStyle } from '../layout/Screen';
+import { LimitedFontScale } from '../ui/LimitedFontScale';
 
 const SIDE_PANEL_WIDTH = 340;
 
@@ -26,7 +27,11 @@ export function PhotoViewerLayout({ photo, controls, isEditing, children }) {
         >
           {children}
         </ScrollView>
-        {!isEditing && <View style={[contentColumnStyle, styles.controls]}>{controls}</View>}
+        {!isEditing && (
+          <View style={[contentColumnStyle, styles.controls]}>
+            <LimitedFontScale>{controls}</LimitedFontScale>
+          </View>
+        )}
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { DEFAULT_DESIGN } from '../../domain/design';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { BasketThumbnail } from '../drawing/BasketThumbnail';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
@@ -8,7 +9,8 @@ import { IconDisc } from '../ui/IconDisc';
 import { Skeleton } from '../ui/Skeleton';
 
 const PICTURE_DESIGN = { ...DEFAULT_DESIGN, rounds: 22, flareMm: 90, handleId: 'bow' };
-const PICTURE_SIZE = 160;
+// The compact size keeps the button above the floating "+".
+const PICTURE_SIZES = { regular: 160, compact: 96 };
 
 /** What the project list shows while it has no rows. */
 export function ProjectListPlaceholder({
@@ -19,6 +21,7 @@ export function ProjectListPlaceholder({
   onClearFilter,
 }) {
   const navigation = useNavigation();
+  const pictureSize = PICTURE_SIZES[useIsNarrowWindow() ? 'compact' : 'regular'];
 
   if (hasFailed) return <ErrorState title="Your baskets could not be read" onRetry={onRetry} />;
   if (isFiltered) {
@@ -34,7 +37,7 @@ export function ProjectListPlaceholder({
   if (!isLogEmpty) return <Skeleton label="Loading your baskets" />;
   return (
     <EmptyState
-      picture={<BasketThumbnail design={PICTURE_DESIGN} size={PICTURE_SIZE} />}
+      picture={<BasketThumbnail design={PICTURE_DESIGN} size={pictureSize} />}
       title="No baskets yet"
       message="Each basket you save keeps its design, cutting list, notes and photos here."
       action={{ label: 'Plan one on the Bench', onPress: () => navigation.navigate('Bench') }}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppearance } from '../../context/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFontScale } from '../../hooks/useFontScale';
 import { tones } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
 import { Icon } from './Icon';
@@ -15,7 +16,7 @@ const TONE_ICONS = {
   warning: 'warning',
   danger: 'error',
 };
-const MIN_MESSAGE_WIDTH = 180;
+const MIN_MESSAGE_WIDTH = 170;
 
 /** action is { label, onPress }. isAlert has the screen reader speak the message on appearance. */
 export function Banner({
@@ -28,11 +29,12 @@ export function Banner({
 }) {
   const { colors } = useAppearance();
   const { foreground, background } = tones[tone];
+  const flexBasis = MIN_MESSAGE_WIDTH * useFontScale();
   useAnnouncement(isAlert ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <View accessible role={isAlert ? 'alert' : undefined} style={styles.content}>
+      <View accessible role={isAlert ? 'alert' : undefined} style={[styles.content, { flexBasis }]}>
         <Icon name={icon ?? TONE_ICONS[tone]} color={foreground} />
         <View style={styles.text}>
           {title ? (
@@ -62,7 +64,6 @@ const styles = StyleSheet.create({
   // With flexShrink, Yoga would ignore flexBasis and never wrap the action.
   content: {
     flexGrow: 1,
-    flexBasis: MIN_MESSAGE_WIDTH,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,9 +4,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { MAX_FONT_SCALE } from '../../hooks/useFontScale';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { buildCardSurface } from './Card';
 import { IconDisc } from './IconDisc';
+import { MaxFontScaleContext } from './LimitedFontScale';
 import { revealFocusedInput } from './revealFocusedInput';
 import { Text } from './Text';
 
@@ -40,18 +42,21 @@ export function Dialog({ icon, tone, title, message, onClose, children }) {
             onAccessibilityEscape={() => onClose()}
             style={styles.dialog}
           >
-            <View style={styles.header}>
-              {icon ? <IconDisc icon={icon} tone={tone} /> : null}
-              <Text preset="title" role="heading" isCentered style={styles.text}>
-                {title}
-              </Text>
-              {message ? (
-                <Text color="textSecondary" isCentered style={styles.text}>
-                  {message}
+            {/* A dialog scrolls, so it does not inherit the limit of the bar that opened it. */}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+              <View style={styles.header}>
+                {icon ? <IconDisc icon={icon} tone={tone} /> : null}
+                <Text preset="title" role="heading" isCentered style={styles.text}>
+                  {title}
                 </Text>
-              ) : null}
-            </View>
-            {children}
+                {message ? (
+                  <Text color="textSecondary" isCentered style={styles.text}>
+                    {message}
+                  </Text>
+                ) : null}
+              </View>
+              {children}
+            </MaxFontScaleContext>
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -21,6 +21,6 @@ export function FieldMessage({ message, tone = 'danger' }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   message: { flex: 1 },
 });

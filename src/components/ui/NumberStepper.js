@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useRepeatingPress } from '../../hooks/useRepeatingPress';
 import { useSteppedValue } from '../../hooks/useSteppedValue';
 import { formatWithUnit, useTypedValue } from '../../hooks/useTypedValue';
@@ -14,9 +15,19 @@ import { Text } from './Text';
 import { TextInput } from './TextInput';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const INPUT_WIDTH = 64;
-const MIN_LABEL_WIDTH = 96;
+const INPUT_WIDTHS = { count: 48, quantity: 64 };
+const MIN_LABEL_WIDTH = 88;
 const STEP_BUTTON_WIDTH = 56;
+
+function useStepperLayout({ hasUnit, hasSlider }) {
+  const fontScale = useFontScale();
+  // Otherwise the buttons would wrap alone, away from their value.
+  const isLabelAbove = useIsNarrowWindow() && hasUnit && !hasSlider;
+  return {
+    inputWidth: INPUT_WIDTHS[hasUnit ? 'quantity' : 'count'] * fontScale,
+    labelBasis: isLabelAbove ? '100%' : MIN_LABEL_WIDTH * fontScale,
+  };
+}
 
 /** A number with − and +, tap-to-type and, if hasSlider, a slider. format is from NUMBER_FORMATS. */
 export function NumberStepper({
@@ -30,7 +41,7 @@ export function NumberStepper({
   onChange,
 }) {
   const styles = useStyles();
-  const fontScale = useFontScale();
+  const { inputWidth, labelBasis } = useStepperLayout({ hasUnit: Boolean(format.unit), hasSlider });
   const { stepValue, slideValue } = useSteppedValue({ value, range, onChange });
   const { inputProps, notice } = useTypedValue({ value, range, format, onChange });
   const buttonProps = { fieldName: label.toLowerCase(), isWide: hasSlider, onStep: stepValue };
@@ -48,7 +59,7 @@ export function NumberStepper({
           onAccessibilityAction={({ nativeEvent }) =>
             stepValue(nativeEvent.actionName === 'increment' ? 1 : -1)
           }
-          style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+          style={[styles.labels, { flexBasis: labelBasis }]}
         >
           <Text preset="bodyStrong" style={hasSlider ? styles.text : styles.fullWidth}>
             {label}
@@ -65,7 +76,7 @@ export function NumberStepper({
             selectTextOnFocus
             autoCorrect={false}
             returnKeyType="done"
-            style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
+            style={[styles.input, { width: inputWidth }]}
             {...inputProps}
           />
           {format.unit ? (

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -8,12 +9,13 @@ import { TextInput } from './TextInput';
 
 export function SearchField({ label, value, onChangeText, ...props }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.field}>
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? 'Search' : label}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

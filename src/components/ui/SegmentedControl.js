@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../styles/metrics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -9,6 +10,7 @@ const SEGMENT_INSET = 3;
 
 export function SegmentedControl({ label, options, selectedId, onSelect }) {
   const styles = useStyles();
+  const hasTwoColumns = useIsLargeText() && options.length % 2 === 0;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(({ id, name }) => (
@@ -17,7 +19,7 @@ export function SegmentedControl({ label, options, selectedId, onSelect }) {
           role="radio"
           aria-checked={id === selectedId}
           onPress={() => onSelect(id)}
-          style={styles.segment}
+          style={[styles.segment, hasTwoColumns && styles.halfWidth]}
         >
           <View style={[styles.fill, id === selectedId && styles.selectedFill]}>
             <Text preset="label" color={id === selectedId ? 'onPrimary' : 'textPrimary'} isCentered>
@@ -39,6 +41,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.controlBorder,
   },
   segment: { flexGrow: 1, padding: SEGMENT_INSET },
+  // Under a half, so that rounding cannot wrap the second column.
+  halfWidth: { minWidth: '48%' },
   fill: {
     flexGrow: 1,
     justifyContent: 'center',

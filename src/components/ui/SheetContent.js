@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../styles/metrics';
 import { Button } from './Button';
 import { Divider } from './Divider';
+import { LimitedFontScale } from './LimitedFontScale';
 import { revealFocusedInput } from './revealFocusedInput';
 import { Text } from './Text';
 
@@ -31,16 +32,18 @@ export function SheetContent({
       onAccessibilityEscape={() => onClose()}
       style={styles.content}
     >
-      <View style={styles.header}>
-        <Text preset="title" role="heading" style={styles.title}>
-          {title}
-        </Text>
-        <View style={styles.buttons}>
-          <Button label={closeLabel} variant="plain" onPress={onClose} />
-          {action ? <Button style={styles.action} {...action} /> : null}
+      <LimitedFontScale>
+        <View style={styles.header}>
+          <Text preset="title" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <View style={styles.buttons}>
+            <Button label={closeLabel} variant="plain" onPress={onClose} />
+            {action ? <Button style={styles.action} {...action} /> : null}
+          </View>
         </View>
-      </View>
-      {pinnedContent ?? <Divider />}
+        {pinnedContent ?? <Divider />}
+      </LimitedFontScale>
       <BottomSheetScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"

@@ -19,7 +19,7 @@ export function StatTile({ label, value, unit }) {
       <Text preset="caption" color="onPanelSecondary">
         {label}
       </Text>
-      <Text preset="title" color="onPanel">
+      <Text preset={isNarrowWindow ? 'heading' : 'title'} color="onPanel">
         {value}
         <Text preset="caption" color="onPanel">
           {unitSuffix}

@@ -1,18 +1,35 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
-import { MAX_FONT_SCALE } from '../../hooks/useFontScale';
 import { textPresets } from '../../styles/typography';
+import { MaxFontScaleContext } from './LimitedFontScale';
+
+const QUANTITY_PATTERN = /([\d¼½¾]) (mm|in|ft|kg|lb|h|days?)\b/g;
+
+/** Inserts a no-break space, so that a line never ends between a number and its unit. */
+function joinQuantities(children) {
+  return typeof children === 'string' ? children.replace(QUANTITY_PATTERN, '$1\u00a0$2') : children;
+}
 
 /** preset is a key of textPresets; color is a palette key. */
-export function Text({ preset = 'body', color = 'textPrimary', isCentered, style, ...props }) {
+export function Text({
+  preset = 'body',
+  color = 'textPrimary',
+  isCentered,
+  style,
+  children,
+  ...props
+}) {
   const colorStyles = useColorStyles();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       style={[styles[preset], colorStyles[color], isCentered && styles.centered, style]}
       {...props}
-    />
+    >
+      {joinQuantities(children)}
+    </NativeText>
   );
 }
 

@@ -22,6 +22,6 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
-    borderRadius: radii.pill,
+    borderRadius: radii.lg,
   },
 });

@@ -110,7 +110,7 @@ const useStyles = createStylesHook((colors) => ({
   headings: { flexDirection: 'row', gap: spacing.xs, paddingBottom: spacing.xs },
   row: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
   cells: { flexDirection: 'row', gap: spacing.xs },
-  labelCell: { flex: 1 },
+  labelCell: { flex: 1.25 },
   valueCell: { flex: 1, textAlign: 'right' },
   difference: { textAlign: 'right' },
 }));

@@ -5,15 +5,13 @@ import { SHORT_STAGE_NAMES, STAGE_NAMES } from '../../domain/descriptions/weavin
 import { listStageFractions } from '../../domain/weavingProgress';
 import { useElementSize } from '../../hooks/useElementSize';
 import { spacing } from '../../styles/metrics';
+import { LimitedFontScale } from '../ui/LimitedFontScale';
 import { TabList } from '../ui/TabList';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ProgressTrack } from './ProgressTrack';
 
-/**
- * One tab for each stage but the last, whose button is in the header so that the touch targets
- * fit most phones. Where they do not, the tabs scroll and keep the current stage in view.
- */
+/** Where their touch targets do not fit, the tabs scroll and keep the current stage in view. */
 export function StageTabs({ stages, currentIndex, onSelect }) {
   const scrollRef = useRef(null);
   const [contentSize, updateContentSize] = useElementSize();
@@ -35,7 +33,7 @@ export function StageTabs({ stages, currentIndex, onSelect }) {
       contentContainerStyle={styles.content}
     >
       <TabList aria-label="Stages" onLayout={updateContentSize} style={styles.tabs}>
-        {stages.slice(0, -1).map(({ id }, index) => (
+        {stages.map(({ id }, index) => (
           <StageTab
             key={id}
             stageId={id}
@@ -59,14 +57,16 @@ const StageTab = memo(function StageTab({ stageId, fraction, isCurrent, onSelect
       style={styles.tab}
     >
       <ProgressTrack fraction={fraction} isCurrent={isCurrent} />
-      <Text
-        preset={isCurrent ? 'captionStrong' : 'caption'}
-        color={isCurrent ? 'textPrimary' : 'textSecondary'}
-        maxFontSizeMultiplier={1.4}
-        isCentered
-      >
-        {SHORT_STAGE_NAMES[stageId]}
-      </Text>
+      <LimitedFontScale>
+        <Text
+          preset={isCurrent ? 'captionStrong' : 'caption'}
+          color={isCurrent ? 'textPrimary' : 'textSecondary'}
+          style={styles.label}
+          isCentered
+        >
+          {SHORT_STAGE_NAMES[stageId]}
+        </Text>
+      </LimitedFontScale>
     </Touchable>
   );
 });
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1 },
   tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.lg - spacing.xxs },
+  label: { paddingHorizontal: spacing.xxs },
   tab: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingHorizontal: spacing.xxs },
 });

@@ -1,12 +1,12 @@
 import { memo, useCallback, useState } from 'react';
 
 import { findStageIndex, listStages } from '../../domain/weavingProgress';
+import { ScreenHeader } from '../layout/ScreenHeader';
 import { AddPhotoButton } from '../photos/AddPhotoButton';
 import { ProgressDrawing } from './ProgressDrawing';
 import { StageCard } from './StageCard';
 import { StageControls } from './StageControls';
 import { StageTabs } from './StageTabs';
-import { WeavingHeader } from './WeavingHeader';
 import { WeavingLayout } from './WeavingLayout';
 
 /** Memoised, so that a tap renders it once and not again when its write settles. */
@@ -33,7 +33,7 @@ export const WeavingStages = memo(function WeavingStages({
 
   return (
     <WeavingLayout
-      header={<WeavingHeader title={project.name} stageId={stageId} onSelectStage={showStage} />}
+      header={<ScreenHeader title={project.name} />}
       tabs={<StageTabs stages={stages} currentIndex={currentIndex} onSelect={showStage} />}
       controls={
         <StageControls

@@ -1,5 +1,8 @@
-import { formatApproximateLength, formatLength } from '../length';
+import { formatApproximateLength, formatExpectedLength } from '../length';
 import { formatCount } from '../text';
+
+// A smaller shortfall would round to "0 in".
+const MIN_REPORTED_SHORTFALL_MM = 5;
 
 const HANDLE_TEXTS = {
   bow: {
@@ -65,6 +68,8 @@ const STAGE_DESCRIBERS = {
 /** Returns { title, detail, termId, shortfall }; shortfall is null if the rods are long enough. */
 export function describeCuttingRow(row, units) {
   const shortfall =
-    row.shortfallMm > 0 ? `Rods about ${formatLength(row.shortfallMm, units)} too short` : null;
+    row.shortfallMm > 0
+      ? `Rods about ${formatExpectedLength(Math.max(row.shortfallMm, MIN_REPORTED_SHORTFALL_MM), units)} too short`
+      : null;
   return { ...STAGE_DESCRIBERS[row.stage](row, units), shortfall };
 }

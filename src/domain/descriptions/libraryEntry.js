@@ -2,7 +2,7 @@ import { findSoakHourRange } from '../../content/library';
 import { getRodSize } from '../../content/rodSizes';
 import { DEFAULT_DESIGN, getStakeSize } from '../design';
 import { calculateRoundHeight } from '../dimensions';
-import { formatLength } from '../length';
+import { formatExpectedLength, formatLength } from '../length';
 import { calculateSpacingLimits } from '../spacing';
 import { formatCount } from '../text';
 import { formatSoakRange } from './quantities';
@@ -59,12 +59,12 @@ function listMaterialParameters(material, units) {
     },
     {
       label: 'Usable length',
-      value: formatLength(material.usableLengthMm, units),
+      value: formatExpectedLength(material.usableLengthMm, units),
       note: 'What is left to weave after joins and trimming.',
     },
     {
       label: 'Stake allowance',
-      value: formatLength(material.stakeAllowanceMm, units),
+      value: formatExpectedLength(material.stakeAllowanceMm, units),
       note: 'Kept back on each stake for turning the border.',
     },
   ];

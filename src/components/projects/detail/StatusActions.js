@@ -47,7 +47,12 @@ export function StatusActions({ project, onChanged }) {
           onPress={openDialog}
         />
         {nextStatus ? (
-          <Button label={nextStatus.label} onPress={() => changeStatus(nextStatus.status)} />
+          <Button
+            label={nextStatus.label}
+            // While in progress, the primary action is WeavingCard's "Continue weaving".
+            variant={project.status === 'inProgress' ? 'secondary' : 'primary'}
+            onPress={() => changeStatus(nextStatus.status)}
+          />
         ) : (
           <MakeAnotherButton projectId={project.id} />
         )}
