@@ -1,15 +1,20 @@
 import { Platform } from 'react-native';
 
+import { parseHours } from '../domain/actuals';
+import { formatHours } from '../domain/descriptions/actuals';
 import { formatLengthValue, parseLength } from '../domain/length';
 import { parseNumber } from '../domain/numbers';
+
+// A length or a duration may contain a space, a slash or a unit, which the number pads lack.
+const FULL_KEYBOARD_TYPE =
+  Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
 
 function buildLengthFormat(units, examples) {
   return {
     unit: units,
     formatValue: (lengthMm) => formatLengthValue(lengthMm, units),
     parseText: (text) => parseLength(text, units),
-    // A length may contain a space, a slash or a unit, which the number pads lack.
-    keyboardType: Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation',
+    keyboardType: FULL_KEYBOARD_TYPE,
     invalidMessage: `That is not a length. Try ${examples}.`,
   };
 }
@@ -24,6 +29,12 @@ export const NUMBER_FORMATS = {
     keyboardType: 'number-pad',
     invalidMessage: 'That is not a number. Use digits only.',
   },
+  hours: {
+    formatValue: formatHours,
+    parseText: parseHours,
+    keyboardType: FULL_KEYBOARD_TYPE,
+    invalidMessage: 'That is not a length of time. Try 6.5 or 6 h 30.',
+  },
   ratio: {
     unit: 'to 1',
     formatValue: (ratio) => ratio.toFixed(1),
@@ -32,3 +43,7 @@ export const NUMBER_FORMATS = {
     invalidMessage: 'That is not a number. Try 1.5.',
   },
 };
+
+export function formatWithUnit(value, { formatValue, unit }) {
+  return unit ? `${formatValue(value)} ${unit}` : formatValue(value);
+}

@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { formatWithUnit } from '../config/numberFormats';
 import { clampToRange, snapToStep } from '../domain/numbers';
 import { useHaptics } from './useHaptics';
 
 // Partial input such as "9 1/" is invalid, so a message waits for a pause in typing.
 const MESSAGE_DELAY_MS = 1200;
-
-export function formatWithUnit(value, { formatValue, unit }) {
-  return unit ? `${formatValue(value)} ${unit}` : formatValue(value);
-}
 
 function interpretText(text, { initialValue, range, format }) {
   const parsedValue = format.parseText(text);

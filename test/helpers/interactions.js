@@ -35,11 +35,6 @@ export function openTab(name) {
   return pressByRole('tab', name);
 }
 
-export async function openProject(name) {
-  await openTab('Projects');
-  await fireAndFlush(screen.getByText(name), 'press');
-}
-
 export function selectOption(name) {
   return pressByRole('radio', name);
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openProject, pressButton } from './interactions';
+import { pressButton } from './interactions';
+import { openProject } from './projectInteractions';
 import { createSeededAdapters, renderApp } from './renderApp';
 import { seedProject } from './storedRecords';
 

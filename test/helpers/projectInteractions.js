@@ -1,8 +1,15 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildProject } from './buildProject';
-import { changeText, openProject } from './interactions';
+import { changeText, fireAndFlush, openTab } from './interactions';
 import { advanceTime, renderApp } from './renderApp';
 
 const SEARCH_DELAY_MS = 200;
+
+export async function openProject(name) {
+  await openTab('Projects');
+  await fireAndFlush(screen.getByText(name), 'press');
+}
 
 /** Renders the app with buildProject(overrides) stored, opens it, and resolves the adapters. */
 export async function renderProjectDetail(overrides, options) {

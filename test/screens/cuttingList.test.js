@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProject } from '../helpers/buildProject';
-import {
-  changeText,
-  openProject,
-  pressButton,
-  pressByRole,
-  submitText,
-} from '../helpers/interactions';
+import { changeText, pressButton, pressByRole, submitText } from '../helpers/interactions';
+import { openProject } from '../helpers/projectInteractions';
 import { renderApp } from '../helpers/renderApp';
 
 async function openBenchCuttingList(options) {

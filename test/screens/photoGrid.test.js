@@ -3,8 +3,9 @@ import { Linking } from 'react-native';
 
 import { createDiskFullError, createInjectedError } from '../fakes/errors';
 import { buildProject } from '../helpers/buildProject';
-import { openProject, pressButton } from '../helpers/interactions';
+import { pressButton } from '../helpers/interactions';
 import { addPhotoFrom, listImageUris, openProjectWithPhotos } from '../helpers/photoInteractions';
+import { openProject } from '../helpers/projectInteractions';
 import { advanceTime, createSeededAdapters, renderApp, restartApp } from '../helpers/renderApp';
 
 /** Holds each compression until the returned function is called. */

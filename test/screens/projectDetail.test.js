@@ -4,13 +4,12 @@ import { createDiskFullError } from '../fakes/errors';
 import { buildPhoto, buildProject } from '../helpers/buildProject';
 import {
   changeText,
-  openProject,
   openTab,
   pickDateTime,
   pressButton,
   selectOption,
 } from '../helpers/interactions';
-import { renderProjectDetail } from '../helpers/projectInteractions';
+import { openProject, renderProjectDetail } from '../helpers/projectInteractions';
 import { renderApp } from '../helpers/renderApp';
 
 const FINISHED_FIELDS = { status: 'finished', startedAt: '2027-01-02', finishedAt: '2027-01-05' };

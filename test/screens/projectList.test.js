@@ -1,14 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPhoto, buildProject } from '../helpers/buildProject';
-import {
-  fireAndFlush,
-  openProject,
-  openTab,
-  pressButton,
-  selectOption,
-} from '../helpers/interactions';
-import { searchProjects } from '../helpers/projectInteractions';
+import { fireAndFlush, openTab, pressButton, selectOption } from '../helpers/interactions';
+import { openProject, searchProjects } from '../helpers/projectInteractions';
 import { renderApp } from '../helpers/renderApp';
 
 const PROJECTS = [

@@ -5,13 +5,12 @@ import { buildProject } from '../helpers/buildProject';
 import {
   changeAppState,
   changeText,
-  openProject,
   pickDateTime,
   pressButton,
   selectOption,
   submitText,
 } from '../helpers/interactions';
-import { renderProjectDetail } from '../helpers/projectInteractions';
+import { openProject, renderProjectDetail } from '../helpers/projectInteractions';
 import { advanceTime, renderApp, restartApp } from '../helpers/renderApp';
 
 const FINISHED = { status: 'finished', finishedAt: '2027-01-03' };

@@ -1,37 +1,29 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createDiskFullError } from '../fakes/errors';
 import { activeWakeLockTags } from '../fakes/expo/keepAwake';
-import { buildProject } from '../helpers/buildProject';
+import { buildProject, buildWeavingProgress } from '../helpers/buildProject';
 import {
-  fireAndFlush,
-  openProject,
+  fireLayout,
   openTab,
   pressButton,
+  pressRepeatedly,
   submitText,
 } from '../helpers/interactions';
-import { advanceTime, renderApp, restartApp } from '../helpers/renderApp';
+import { openProject, renderProjectDetail } from '../helpers/projectInteractions';
+import { renderApp, restartApp } from '../helpers/renderApp';
 
 async function openWeavingMode() {
   await openProject('Log basket');
   await pressButton('Continue weaving');
 }
 
-async function renderSiding(siding, options) {
-  const weavingProgress = { stageId: 'siding', roundCounts: { upsett: 4, siding, topWale: 0 } };
+async function renderSiding(roundCount, options) {
+  const weavingProgress = buildWeavingProgress('siding', roundCount);
   const projects = [buildProject({ status: 'inProgress', weavingProgress })];
   const result = await renderApp({ projects, ...options });
   await openWeavingMode();
   return result;
-}
-
-/** Presses without a render or a completed write in between. */
-async function countRoundsQuickly(pressCount) {
-  const button = screen.getByRole('button', { name: 'Round done' });
-  act(() => {
-    for (let index = 0; index < pressCount; index += 1) fireEvent.press(button);
-  });
-  await advanceTime();
 }
 
 function getStoredProject(adapters) {
@@ -39,8 +31,7 @@ function getStoredProject(adapters) {
 }
 
 it('leaves a planned project unchanged until weaving starts', async () => {
-  const { adapters } = await renderApp({ projects: [buildProject()] });
-  await openProject('Log basket');
+  const adapters = await renderProjectDetail();
   await pressButton('Weaving mode');
 
   await openTab('Stakes');
@@ -58,7 +49,7 @@ it('leaves a planned project unchanged until weaving starts', async () => {
 it('counts 50 quick presses as 50, with a firm tick only at the planned count', async () => {
   const { adapters } = await renderSiding(0);
 
-  await countRoundsQuickly(50);
+  await pressRepeatedly('button', 'Round done', 50);
 
   expect(screen.getByLabelText('Rounds woven: 50 of 40')).toBeOnTheScreen();
   expect(screen.getByText('10 rounds past the plan')).toBeOnTheScreen();
@@ -83,7 +74,7 @@ it('decrements to zero and no further', async () => {
 
 it('resumes at the same stage and count after a restart in mid-count', async () => {
   const { adapters } = await renderSiding(15);
-  await countRoundsQuickly(3);
+  await pressRepeatedly('button', 'Round done', 3);
 
   await restartApp(adapters);
   await openWeavingMode();
@@ -96,7 +87,7 @@ it('reverts every failed increment and shows the reason', async () => {
   const { adapters } = await renderSiding(18);
   adapters.storage.failWrites(createDiskFullError());
 
-  await countRoundsQuickly(3);
+  await pressRepeatedly('button', 'Round done', 3);
 
   expect(screen.getByLabelText('Rounds woven: 18 of 40')).toBeOnTheScreen();
   expect(screen.getByText(/^Not enough space/)).toBeOnTheScreen();
@@ -107,7 +98,7 @@ it('reverts overlapping increments when the stored count cannot be read either',
   await pressButton('Round done');
   adapters.storage.failReads();
 
-  await countRoundsQuickly(3);
+  await pressRepeatedly('button', 'Round done', 3);
 
   expect(screen.getByLabelText('Rounds woven: 18 of 40')).toBeOnTheScreen();
 });
@@ -149,8 +140,7 @@ it('keeps the count of a stage that is left and revisited', async () => {
 
 it('extends the drawing with each round', async () => {
   await renderSiding(17);
-  const layoutEvent = { nativeEvent: { layout: { width: 356, height: 220 } } };
-  await fireAndFlush(screen.getByTestId('weaving-drawing-area'), 'layout', layoutEvent);
+  await fireLayout(screen.getByTestId('weaving-drawing-area'), { width: 356, height: 220 });
 
   await pressButton('Round done');
 

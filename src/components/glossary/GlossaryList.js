@@ -6,7 +6,7 @@ import { buildGlossaryRows } from '../../domain/glossaryRows';
 import { useSetFavourite } from '../../hooks/queries/useFavourites';
 import { useFontScale } from '../../hooks/useFontScale';
 import { radii, spacing } from '../../styles/metrics';
-import { contentColumnStyle } from '../layout/Screen';
+import { contentColumnStyle } from '../../styles/sharedStyles';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { Text } from '../ui/Text';
 import { LetterRow, TermRow, calculateRowHeights } from './GlossaryRows';

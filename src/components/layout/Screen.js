@@ -1,21 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import paperGrain from '../../../assets/paper-grain.png';
 import { createStylesHook } from '../../context/AppearanceContext';
-import { sizes, spacing } from '../../styles/metrics';
-
-/** The centred, padded column of a screen. A virtualised list uses it as contentContainerStyle. */
-export const { contentColumnStyle } = StyleSheet.create({
-  contentColumnStyle: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth,
-    paddingHorizontal: spacing.lg,
-  },
-});
+import { spacing } from '../../styles/metrics';
+import { contentColumnStyle } from '../../styles/sharedStyles';
 
 /** Owns the background, safe area and keyboard. header and footer stay fixed around children. */
 export function Screen({ header, footer, isScrollable = true, scrollRef, children }) {

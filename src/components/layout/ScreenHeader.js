@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/metrics';
+import { contentColumnStyle } from '../../styles/sharedStyles';
 import { IconButton } from '../ui/IconButton';
 import { LimitedFontScale } from '../ui/LimitedFontScale';
 import { Text } from '../ui/Text';
-import { contentColumnStyle } from './Screen';
 
 /** Header of a pushed screen: Back, the title, and children as trailing actions. */
 export const ScreenHeader = memo(function ScreenHeader({ title, isFullWidth = false, children }) {

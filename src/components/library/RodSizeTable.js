@@ -6,6 +6,7 @@ import { formatSoakRange } from '../../domain/descriptions/quantities';
 import { formatExpectedLength, formatLength } from '../../domain/length';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/metrics';
+import { buildTableRow } from '../../styles/sharedStyles';
 import { Text } from '../ui/Text';
 import { ValueList } from '../ui/ValueList';
 
@@ -74,7 +75,7 @@ export function RodSizeTable({ material, units }) {
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', paddingBottom: spacing.sm },
-  bodyRow: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  bodyRow: buildTableRow(colors),
   lengthCell: { flex: 2 },
   cell: { textAlign: 'right' },
 }));

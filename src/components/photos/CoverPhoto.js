@@ -5,7 +5,7 @@ import { createStylesHook } from '../../context/AppearanceContext';
 import { buildPhotoLabel } from '../../domain/descriptions/photos';
 import { usePhotos } from '../../hooks/queries/usePhotos';
 import { radii, sizes, spacing } from '../../styles/metrics';
-import { buildCardSurface } from '../ui/Card';
+import { buildCardSurface } from '../../styles/sharedStyles';
 import { Touchable } from '../ui/Touchable';
 import { PhotoImage } from './PhotoImage';
 

@@ -1,7 +1,7 @@
 import { createStylesHook } from '../../context/AppearanceContext';
 import { MAX_CAPTION_LENGTH } from '../../domain/project';
 import { radii, spacing } from '../../styles/metrics';
-import { buildCardSurface } from '../ui/Card';
+import { buildCardSurface } from '../../styles/sharedStyles';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';

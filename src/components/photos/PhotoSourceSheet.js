@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { useFontScale } from '../../hooks/useFontScale';
 import { sizes, spacing } from '../../styles/metrics';
-import { buildCardSurface } from '../ui/Card';
+import { buildCardSurface } from '../../styles/sharedStyles';
 import { IconDisc } from '../ui/IconDisc';
 import { Sheet } from '../ui/Sheet';
 import { SheetContent } from '../ui/SheetContent';
@@ -24,7 +24,7 @@ export function PhotoSourceSheet({ controller, onSelect }) {
   const fontScale = useFontScale();
   return (
     <Sheet controller={controller} height={SHEET_HEIGHT * Math.max(1, fontScale) + insets.bottom}>
-      <SheetContent title="Add photo" closeLabel="Cancel" onClose={controller.close}>
+      <SheetContent title="Add photo" onClose={controller.close}>
         {SOURCE_OPTIONS.map(({ source, label, hint }) => (
           <Touchable
             key={source}

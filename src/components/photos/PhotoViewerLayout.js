@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../styles/metrics';
-import { contentColumnStyle } from '../layout/Screen';
+import { contentColumnStyle } from '../../styles/sharedStyles';
 import { LimitedFontScale } from '../ui/LimitedFontScale';
 
 const SIDE_PANEL_WIDTH = 340;

@@ -6,7 +6,7 @@ import { describeNextStep } from '../../domain/descriptions/nextStep';
 import { useSettings } from '../../hooks/queries/useSettings';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../styles/metrics';
-import { contentColumnStyle } from '../layout/Screen';
+import { contentColumnStyle } from '../../styles/sharedStyles';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { ProjectRow } from './ProjectRow';
 

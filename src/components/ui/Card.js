@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
-import { radii, spacing } from '../../styles/metrics';
+import { spacing } from '../../styles/metrics';
+import { buildCardSurface } from '../../styles/sharedStyles';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -21,16 +22,6 @@ export function Card({ title, action, isFlush = false, style, children }) {
       {children}
     </View>
   );
-}
-
-export function buildCardSurface(colors) {
-  return {
-    borderRadius: radii.lg,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-    boxShadow: `0 1px 3px ${colors.shadow}`,
-  };
 }
 
 const useStyles = createStylesHook((colors) => ({

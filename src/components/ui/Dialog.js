@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { MAX_FONT_SCALE } from '../../hooks/useFontScale';
 import { radii, sizes, spacing } from '../../styles/metrics';
-import { buildCardSurface } from './Card';
+import { buildCardSurface } from '../../styles/sharedStyles';
 import { IconDisc } from './IconDisc';
 import { MaxFontScaleContext } from './LimitedFontScale';
-import { revealFocusedInput } from './revealFocusedInput';
+import { scrollToFocusedInput } from './scrollToFocusedInput';
 import { Text } from './Text';
 
 /** A centred modal, open while mounted. onClose handles Android back and the VoiceOver escape. */
@@ -32,7 +32,7 @@ export function Dialog({ icon, tone, title, message, onClose, children }) {
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
-          onLayout={() => revealFocusedInput(scrollRef.current)}
+          onLayout={() => scrollToFocusedInput(scrollRef.current)}
           style={{ marginTop: insets.top, marginBottom: insets.bottom }}
           contentContainerStyle={styles.scrollContent}
         >

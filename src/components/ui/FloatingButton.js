@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { radii, spacing } from '../../styles/metrics';
-import { contentColumnStyle } from '../layout/Screen';
+import { contentColumnStyle } from '../../styles/sharedStyles';
 import { Touchable } from './Touchable';
 
 const BUTTON_SIZE = 58;

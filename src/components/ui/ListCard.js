@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { radii, spacing } from '../../styles/metrics';
-import { buildCardSurface } from './Card';
+import { buildCardSurface } from '../../styles/sharedStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

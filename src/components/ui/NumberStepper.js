@@ -1,12 +1,14 @@
 import { View } from 'react-native';
 
+import { formatWithUnit } from '../../config/numberFormats';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useRepeatingPress } from '../../hooks/useRepeatingPress';
 import { useSteppedValue } from '../../hooks/useSteppedValue';
-import { formatWithUnit, useTypedValue } from '../../hooks/useTypedValue';
-import { radii, spacing } from '../../styles/metrics';
+import { useTypedValue } from '../../hooks/useTypedValue';
+import { spacing } from '../../styles/metrics';
+import { buildControlOutline } from '../../styles/sharedStyles';
 import { textPresets } from '../../styles/typography';
 import { FieldMessage } from './FieldMessage';
 import { IconButton } from './IconButton';
@@ -152,11 +154,6 @@ const useStyles = createStylesHook((colors) => ({
   unit: { paddingTop: spacing.xs },
   controls: { flexDirection: 'row', gap: spacing.xs },
   fullWidth: { width: '100%' },
-  stepButton: {
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.background,
-  },
+  stepButton: { ...buildControlOutline(colors), backgroundColor: colors.background },
   wideStepButton: { width: STEP_BUTTON_WIDTH },
 }));

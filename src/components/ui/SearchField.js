@@ -2,7 +2,8 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { radii, sizes, spacing } from '../../styles/metrics';
+import { sizes, spacing } from '../../styles/metrics';
+import { buildControlOutline } from '../../styles/sharedStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
@@ -43,10 +44,8 @@ export function SearchField({ label, value, onChangeText, ...props }) {
 const useStyles = createStylesHook((colors) => ({
   field: { justifyContent: 'center' },
   input: {
+    ...buildControlOutline(colors),
     paddingLeft: sizes.touchTarget - spacing.xs,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
   clearableInput: { paddingRight: sizes.touchTarget },

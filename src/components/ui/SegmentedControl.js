@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../styles/metrics';
+import { buildControlOutline } from '../../styles/sharedStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -33,13 +34,7 @@ export function SegmentedControl({ label, options, selectedId, onSelect }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  group: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-  },
+  group: { ...buildControlOutline(colors), flexDirection: 'row', flexWrap: 'wrap' },
   segment: { flexGrow: 1, padding: SEGMENT_INSET },
   // Under a half, so that rounding cannot wrap the second column.
   halfWidth: { minWidth: '48%' },

@@ -6,22 +6,14 @@ import { spacing } from '../../styles/metrics';
 import { Button } from './Button';
 import { Divider } from './Divider';
 import { LimitedFontScale } from './LimitedFontScale';
-import { revealFocusedInput } from './revealFocusedInput';
+import { scrollToFocusedInput } from './scrollToFocusedInput';
 import { Text } from './Text';
 
 /**
  * The header and scrolling body of a Sheet. action holds the props of the header's main Button;
  * pinnedContent stays under the header while children scroll.
  */
-export function SheetContent({
-  title,
-  closeLabel = 'Close',
-  onClose,
-  action,
-  pinnedContent,
-  scrollRef,
-  children,
-}) {
+export function SheetContent({ title, onClose, action, pinnedContent, scrollRef, children }) {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -38,7 +30,7 @@ export function SheetContent({
             {title}
           </Text>
           <View style={styles.buttons}>
-            <Button label={closeLabel} variant="plain" onPress={onClose} />
+            <Button label="Cancel" variant="plain" onPress={onClose} />
             {action ? <Button style={styles.action} {...action} /> : null}
           </View>
         </View>
@@ -47,7 +39,7 @@ export function SheetContent({
       <BottomSheetScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
-        onLayout={() => revealFocusedInput(scrollRef?.current)}
+        onLayout={() => scrollToFocusedInput(scrollRef?.current)}
       >
         <View style={[styles.body, { paddingBottom: insets.bottom + spacing.xl }]}>{children}</View>
       </BottomSheetScrollView>

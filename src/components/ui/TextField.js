@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { countCharacters, truncateText } from '../../domain/text';
-import { radii, spacing } from '../../styles/metrics';
+import { spacing } from '../../styles/metrics';
+import { buildControlOutline } from '../../styles/sharedStyles';
 import { FieldMessage } from './FieldMessage';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
@@ -58,11 +59,9 @@ const useStyles = createStylesHook((colors) => ({
   labels: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   label: { flex: 1 },
   input: {
+    ...buildControlOutline(colors),
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
   multiline: {

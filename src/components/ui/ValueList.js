@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { spacing } from '../../styles/metrics';
+import { buildTableRow } from '../../styles/sharedStyles';
 import { Text } from './Text';
 
 /** Ruled rows of items: [{ label, value, note? }]. */
@@ -32,10 +33,8 @@ export function ValueList({ items }) {
 
 const useStyles = createStylesHook((colors) => ({
   row: {
+    ...buildTableRow(colors),
     gap: spacing.xxs,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
   },
   line: {
     flexDirection: 'row',

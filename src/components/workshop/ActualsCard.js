@@ -7,6 +7,7 @@ import { listActualComparisons } from '../../domain/descriptions/actuals';
 import { useSettings } from '../../hooks/queries/useSettings';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/metrics';
+import { buildTableRow } from '../../styles/sharedStyles';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -108,7 +109,7 @@ function ComparisonTable({ rows }) {
 
 const useStyles = createStylesHook((colors) => ({
   headings: { flexDirection: 'row', gap: spacing.xs, paddingBottom: spacing.xs },
-  row: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  row: buildTableRow(colors),
   cells: { flexDirection: 'row', gap: spacing.xs },
   labelCell: { flex: 1.25 },
   valueCell: { flex: 1, textAlign: 'right' },

@@ -1,27 +1,18 @@
 import { useState } from 'react';
 
 import { NUMBER_FORMATS } from '../../config/numberFormats';
-import { parseHours, validateActual } from '../../domain/actuals';
-import { formatHours } from '../../domain/descriptions/actuals';
+import { validateActual } from '../../domain/actuals';
 import { useProjectMutation } from '../../hooks/queries/useProjectMutation';
 import { useSettings } from '../../hooks/queries/useSettings';
 import { saveActuals } from '../../services/workshopService';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { TextField } from '../ui/TextField';
 
-const HOURS_FORMAT = {
-  formatValue: formatHours,
-  parseText: parseHours,
-  // A duration needs the same punctuation and letters as a length.
-  keyboardType: NUMBER_FORMATS.mm.keyboardType,
-  invalidMessage: 'That is not a length of time. Try 6.5 or 6 h 30.',
-};
-
 function listFields(units) {
   return [
     { name: 'sidingHeightMm', label: `Siding height (${units})`, format: NUMBER_FORMATS[units] },
     { name: 'sidingRodCount', label: 'Siding rods used', format: NUMBER_FORMATS.count },
-    { name: 'workHours', label: 'Hours of work', format: HOURS_FORMAT },
+    { name: 'workHours', label: 'Hours of work', format: NUMBER_FORMATS.hours },
   ];
 }
 

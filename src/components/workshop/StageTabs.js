@@ -14,7 +14,7 @@ import { ProgressTrack } from './ProgressTrack';
 /** Where their touch targets do not fit, the tabs scroll and keep the current stage in view. */
 export function StageTabs({ stages, currentIndex, onSelect }) {
   const scrollRef = useRef(null);
-  const [contentSize, updateContentSize] = useElementSize();
+  const [contentSize, measureContent] = useElementSize();
   const overflowWidth = Math.max(0, (contentSize?.width ?? 0) - useWindowDimensions().width);
   const scrollOffset = (overflowWidth * currentIndex) / (stages.length - 1);
   const fractions = listStageFractions(stages, currentIndex);
@@ -32,7 +32,7 @@ export function StageTabs({ stages, currentIndex, onSelect }) {
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      <TabList aria-label="Stages" onLayout={updateContentSize} style={styles.tabs}>
+      <TabList aria-label="Stages" onLayout={measureContent} style={styles.tabs}>
         {stages.map(({ id }, index) => (
           <StageTab
             key={id}

@@ -16,7 +16,7 @@ export const WeavingStages = memo(function WeavingStages({
   onChangeProgress,
   onChangeCount,
 }) {
-  // Looking through the stages before starting stores nothing.
+  // Unless status is inProgress, the selected stage is local state and is not stored.
   const [previewStageId, setPreviewStageId] = useState(null);
   const stages = listStages(project, progress);
   const currentIndex = findStageIndex(stages, previewStageId ?? progress.stageId);

@@ -8,6 +8,7 @@ import { validateProjectDates } from '../../../domain/project';
 import { useProjectMutation } from '../../../hooks/queries/useProjectMutation';
 import { changeProjectDates } from '../../../services/projectService';
 import { spacing } from '../../../styles/metrics';
+import { buildTableRow } from '../../../styles/sharedStyles';
 import { Card } from '../../ui/Card';
 import { DateTimeDialog } from '../../ui/DateTimeDialog';
 import { FieldMessage } from '../../ui/FieldMessage';
@@ -92,12 +93,10 @@ function DateRow({ label, calendarDate, emptyText, onPress }) {
 
 const useStyles = createStylesHook((colors) => ({
   row: {
+    ...buildTableRow(colors),
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
   },
   labels: { flex: 1 },
 }));

@@ -9,6 +9,7 @@ import { isKnownDesign } from '../../../domain/design';
 import { useSettings } from '../../../hooks/queries/useSettings';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../styles/metrics';
+import { buildTableRow } from '../../../styles/sharedStyles';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
@@ -59,12 +60,10 @@ function ReopenOnBenchButton({ project }) {
 const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: {
+    ...buildTableRow(colors),
     flexGrow: 1,
     width: '50%',
-    paddingVertical: spacing.sm,
     paddingRight: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
   },
   fullWidthCell: { width: '100%' },
 }));

@@ -10,7 +10,7 @@ import { spacing } from '../../../styles/metrics';
 import { Banner } from '../../ui/Banner';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Divider } from '../../ui/Divider';
-import { revealFocusedInput } from '../../ui/revealFocusedInput';
+import { scrollToFocusedInput } from '../../ui/scrollToFocusedInput';
 import { SheetContent } from '../../ui/SheetContent';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -35,7 +35,6 @@ export function ProjectForm({ draft, hasDraftWriteFailed, onChange, onSaved, onC
   return (
     <SheetContent
       title={getTitle(draft)}
-      closeLabel="Cancel"
       onClose={onCancel}
       action={{ label: 'Save', isBusy: form.isSaving, onPress: form.submitForm }}
       scrollRef={scrollRef}
@@ -60,7 +59,7 @@ export function ProjectForm({ draft, hasDraftWriteFailed, onChange, onSaved, onC
         onChangeText={(notes) => form.changeFields({ notes })}
         maxLength={MAX_NOTES_LENGTH}
         // Each new line grows the field towards the keyboard.
-        onLayout={() => revealFocusedInput(scrollRef.current)}
+        onLayout={() => scrollToFocusedInput(scrollRef.current)}
       />
     </SheetContent>
   );

@@ -6,7 +6,7 @@ import { spacing } from '../../styles/metrics';
  * Scrolls scrollView down to its focused input, if that is below the viewport. Call it on layout:
  * iOS keeps the scroll offset when the keyboard shrinks a ScrollView.
  */
-export function revealFocusedInput(scrollView) {
+export function scrollToFocusedInput(scrollView) {
   const input = TextInput.State.currentlyFocusedInput();
   const content = scrollView?.getInnerViewRef();
   if (!input || !content?.contains(input)) return;
