@@ -2,7 +2,7 @@ import { Dimensions, StyleSheet, Text, TextInput } from 'react-native';
 
 const SCALED_STYLE_KEYS = ['fontSize', 'lineHeight', 'letterSpacing'];
 
-function scaleTextStyle({ style, allowFontScaling = true, maxFontSizeMultiplier }, fontScale) {
+function applyFontScale({ style, allowFontScaling = true, maxFontSizeMultiplier }, fontScale) {
   const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? fontScale) : 1;
   const flatStyle = StyleSheet.flatten(style) ?? {};
   const keys = SCALED_STYLE_KEYS.filter((key) => flatStyle[key] !== undefined);
@@ -19,6 +19,6 @@ export function installFontScale(fontScale) {
   for (const component of [Text, TextInput]) {
     const { render } = component;
     component.render = (props, ref) =>
-      render({ ...props, style: scaleTextStyle(props, fontScale) }, ref);
+      render({ ...props, style: applyFontScale(props, fontScale) }, ref);
   }
 }

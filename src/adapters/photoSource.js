@@ -38,7 +38,7 @@ async function launchCamera() {
   const { granted: isGranted, canAskAgain } = await requestCameraPermissionsAsync();
   return isGranted
     ? toPickResult(await launchCameraAsync({ mediaTypes: ['images'] }))
-    : { status: 'denied', canAskAgain };
+    : { status: 'denied', isPermanentlyDenied: !canAskAgain };
 }
 
 // The system picker needs no permission.
@@ -100,7 +100,7 @@ export function createPhotoSource() {
     try {
       return await (source === 'camera' ? launchCamera() : launchGallery(maxCount));
     } catch (error) {
-      if (/PERMISSIONS?$/.test(error.code)) return { status: 'denied', canAskAgain: false };
+      if (/PERMISSIONS?$/.test(error.code)) return { status: 'denied', isPermanentlyDenied: true };
       throw translatePickerError(error, source);
     } finally {
       isPickerOpen = false;

@@ -4,7 +4,7 @@ import { deletePendingFiles } from './photoFileService';
 import { updateProjectInTransaction } from './transactionHelpers';
 
 const PHOTO_DIRECTORY = 'photos';
-const EMPTY_RESULT = { canAskAgain: true, savedCount: 0, failedCount: 0, error: null };
+const EMPTY_RESULT = { isPermanentlyDenied: false, savedCount: 0, failedCount: 0, error: null };
 
 async function countRemainingPhotos(storage, projectId) {
   return MAX_PHOTO_COUNT - (await storage.photos.list({ projectId })).length;
@@ -73,9 +73,9 @@ async function deletePendingPick({ storage }) {
 }
 
 /**
- * Resolves `{ status, canAskAgain, savedCount, failedCount, error }`, where `error` explains the
- * failed photos. Rejects only if it fails before any photo is picked; the error's code is then
- * diskFull, cameraUnavailable, unreadablePhoto or none.
+ * Resolves `{ status, isPermanentlyDenied, savedCount, failedCount, error }`, where `error`
+ * explains the failed photos. Rejects only if it fails before any photo is picked; the error's code
+ * is then diskFull, cameraUnavailable, unreadablePhoto or none.
  */
 export async function addPhotos(adapters, { projectId, source, onProgress }) {
   const { storage, photoSource } = adapters;

@@ -87,13 +87,19 @@ it('resolves cancelled when the picker is dismissed', async () => {
   expect(await createPhotoSource().pickPhotos(CAMERA_REQUEST)).toEqual({ status: 'cancelled' });
 });
 
-it.each([true, false])(
+it.each([
+  [true, false],
+  [false, true],
+])(
   'requests permission on each pick, with canAskAgain %p',
-  async (canAskAgain) => {
+  async (canAskAgain, isPermanentlyDenied) => {
     const photoSource = createPhotoSource();
     requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain });
 
-    expect(await photoSource.pickPhotos(CAMERA_REQUEST)).toEqual({ status: 'denied', canAskAgain });
+    expect(await photoSource.pickPhotos(CAMERA_REQUEST)).toEqual({
+      status: 'denied',
+      isPermanentlyDenied,
+    });
     expect(await photoSource.pickPhotos(CAMERA_REQUEST)).toMatchObject({ status: 'picked' });
   },
 );
@@ -107,7 +113,7 @@ it.each([
 
   const result = await createPhotoSource().pickPhotos({ source, maxCount: 1 });
 
-  expect(result).toEqual({ status: 'denied', canAskAgain: false });
+  expect(result).toEqual({ status: 'denied', isPermanentlyDenied: true });
 });
 
 it.each([

@@ -4,7 +4,7 @@ import { createInjectedError } from './errors';
 /**
  * Each pick yields one photo, unless a test calls:
  * - `setSelectionCount(count)`: the gallery yields `count` photos; 0 cancels either source
- * - `denyAccess('camera' | 'gallery', { canAskAgain })`
+ * - `denyAccess('camera' | 'gallery', { isPermanentlyDenied })`
  * - `failPick(error?)`: the picker rejects
  * - `failPhoto(index, error?)`: the photo at `index` of each batch cannot be compressed
  * - `setPendingPhoto()`: Android destroyed the app while the camera was open. Also store
@@ -62,8 +62,8 @@ export function createFakePhotoSource() {
     cachedUris,
     setSelectionCount: (count) => (selectionCount = count),
     setPendingPhoto: () => pendingPhotos.push(...createPickedPhotos(1)),
-    denyAccess(source, { canAskAgain = true } = {}) {
-      failures.denials[source] = { status: 'denied', canAskAgain };
+    denyAccess(source, { isPermanentlyDenied = false } = {}) {
+      failures.denials[source] = { status: 'denied', isPermanentlyDenied };
     },
     failPick(error = createInjectedError()) {
       failures.pickError = error;

@@ -145,7 +145,7 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('shows the gallery permission message without "Open settings" while canAskAgain', async () => {
+it('shows the gallery message without "Open settings" after a temporary denial', async () => {
   const { photoSource } = await openProjectWithPhotos(0);
   photoSource.denyAccess('gallery');
 
@@ -157,10 +157,10 @@ it('shows the gallery permission message without "Open settings" while canAskAga
   expect(screen.queryByText('Open settings')).not.toBeOnTheScreen();
 });
 
-it('opens the system settings when canAskAgain is false', async () => {
+it('opens the system settings after a permanent denial', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const { photoSource } = await openProjectWithPhotos(0);
-  photoSource.denyAccess('camera', { canAskAgain: false });
+  photoSource.denyAccess('camera', { isPermanentlyDenied: true });
   await addPhotoFrom('Camera');
 
   await pressButton('Open settings');

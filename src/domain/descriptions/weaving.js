@@ -20,14 +20,14 @@ export const STAGE_NAMES = {
 
 export const SHORT_STAGE_NAMES = { ...STAGE_NAMES, topWale: 'Wale' };
 
-const ROUND_BASE = {
+const ROUND_BASE_TEXT = {
   title: 'Round base',
   instruction: 'Tie the crossed sticks with two rounds, open them out and pair to a shallow dome.',
   termId: 'round-base',
 };
-const BASES_BY_FORM = {
-  round: ROUND_BASE,
-  tray: ROUND_BASE,
+const BASE_STAGE_TEXTS = {
+  round: ROUND_BASE_TEXT,
+  tray: ROUND_BASE_TEXT,
   oval: {
     title: 'Oval base',
     instruction:
@@ -41,7 +41,7 @@ const BASES_BY_FORM = {
   },
 };
 
-const HANDLES_BY_ID = {
+const HANDLE_STAGE_TEXTS = {
   bow: {
     title: 'Bow handle',
     instruction: 'Push the bow well down on both sides, then rope it over from each end in turn.',
@@ -86,7 +86,7 @@ function describeBorderStroke({ kind, rodCount, behindCount }) {
 }
 
 const STAGE_DESCRIBERS = {
-  base: ({ form }) => BASES_BY_FORM[form],
+  base: ({ form }) => BASE_STAGE_TEXTS[form],
   stakes: ({ form, stakes }) => ({
     title: 'Staking up',
     instruction:
@@ -107,7 +107,7 @@ const STAGE_DESCRIBERS = {
     const title = `Border: ${border.name.toLowerCase()}`;
     return { title, instruction: describeBorderStroke(border), termId: border.termId };
   },
-  handle: ({ handleId }) => HANDLES_BY_ID[handleId],
+  handle: ({ handleId }) => HANDLE_STAGE_TEXTS[handleId],
   finish: () => ({
     title: 'Picking off',
     instruction:

@@ -73,7 +73,7 @@ export function usePhotoImport(projectId) {
     isImporting,
     progress: isPending ? progress : null,
     notice,
-    isPermanentlyDenied: data?.canAskAgain === false,
+    isPermanentlyDenied: Boolean(data?.isPermanentlyDenied),
   };
 }
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/components/ui/doubleTapGuard';
-import { DEFAULT_DESIGN } from '../../../src/domain/design';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
+import { buildDesign } from '../../helpers/buildDesign';
 import { expect } from '../fixtures';
 import { NOW } from './records';
 
@@ -67,7 +67,7 @@ export async function openScene(page, scene, { fontScale = 1 } = {}) {
   await page.clock.setSystemTime(NOW);
   await page.addInitScript(installAdapterHooks, {
     ...records,
-    design: { ...DEFAULT_DESIGN, ...records.design },
+    design: buildDesign(records.design),
     settings: { ...DEFAULT_SETTINGS, ...records.settings },
     photoUri: records.photos?.length > 0 ? PHOTO_URI : null,
     stubs,

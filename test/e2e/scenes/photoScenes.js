@@ -33,7 +33,7 @@ export const PHOTO_SCENES = [
   },
   {
     name: 'photos-camera-denied',
-    stubs: { 'photoSource.pickPhotos': { value: { status: 'denied', canAskAgain: false } } },
+    stubs: { 'photoSource.pickPhotos': { value: { status: 'denied', isPermanentlyDenied: true } } },
     steps: ['Add photo', 'Camera'].map(pressButton),
     expectedText: 'Camera access is off',
   },

@@ -1,4 +1,5 @@
 import { STAGE_IDS } from '../../../src/domain/weavingProgress';
+import { buildWeavingProgress } from '../../helpers/buildProject';
 import { buildProjectRecords, getInstant, LONGEST_PROJECT } from './records';
 import { fillField, OPEN_PROJECT_STEPS, pressButton } from './steps';
 
@@ -17,11 +18,10 @@ function buildPlanRecords(weaveAt) {
 }
 
 function buildWeavingRecords(stageId, { sidingRoundCount = 18, ...project } = {}) {
-  const roundCounts = { upsett: 4, siding: sidingRoundCount, topWale: 0 };
   return buildProjectRecords({
     ...project,
     status: 'inProgress',
-    weavingProgress: { stageId, roundCounts },
+    weavingProgress: buildWeavingProgress(stageId, sidingRoundCount),
   });
 }
 

@@ -120,11 +120,11 @@ it('stops at 40 photos when the selection exceeds the remaining count', async ()
 
 it('adds from the gallery after camera access is denied', async () => {
   const adapters = await createAdaptersWithProject();
-  adapters.photoSource.denyAccess('camera', { canAskAgain: false });
+  adapters.photoSource.denyAccess('camera', { isPermanentlyDenied: true });
 
   const cameraResult = await addPhotos(adapters, CAMERA_REQUEST);
 
-  expect(cameraResult).toMatchObject({ status: 'denied', canAskAgain: false });
+  expect(cameraResult).toMatchObject({ status: 'denied', isPermanentlyDenied: true });
   expect(await addPhotos(adapters, GALLERY_REQUEST)).toMatchObject({ savedCount: 1 });
 });
 
