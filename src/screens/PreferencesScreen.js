@@ -44,6 +44,11 @@ export function PreferencesScreen({ navigation }) {
           selectedId={settings.units}
           onSelect={(units) => updateSettings({ units })}
         />
+        {settings.units === 'in' && (
+          <Text preset="caption" color="textSecondary">
+            Diameters go in steps of about a fifth of an inch, so 12 becomes 12.01.
+          </Text>
+        )}
       </Card>
       <Card title="Appearance">
         <SegmentedControl

@@ -8,10 +8,11 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const SEGMENT_INSET = 3;
+const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
 
 export function SegmentedControl({ label, options, selectedId, onSelect }) {
   const styles = useStyles();
-  const hasTwoColumns = useIsLargeText() && options.length % 2 === 0;
+  const hasTwoColumns = useIsLargeText() && options.length > MAX_LARGE_TEXT_COLUMN_COUNT;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(({ id, name }) => (

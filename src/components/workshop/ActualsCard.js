@@ -111,7 +111,7 @@ const useStyles = createStylesHook((colors) => ({
   headings: { flexDirection: 'row', gap: spacing.xs, paddingBottom: spacing.xs },
   row: buildTableRow(colors),
   cells: { flexDirection: 'row', gap: spacing.xs },
-  labelCell: { flex: 1.25 },
+  labelCell: { flex: 1 },
   valueCell: { flex: 1, textAlign: 'right' },
   difference: { textAlign: 'right' },
 }));
