@@ -2,40 +2,43 @@
 // keeps the path text short without accumulating rounding errors.
 const TENTHS_PER_POINT = 10;
 
-const textByTenths = new Map();
+// Text by tenths + CACHE_OFFSET. An interpreter reads an array much faster than a Map; a value
+// outside the preallocated range is still cached, as a property.
+const CACHE_OFFSET = 4096;
+const textCache = new Array(2 * CACHE_OFFSET).fill(null);
 
-// Includes the leading separator. Memoised because number formatting dominates the drawing time.
+// Includes the leading separator.
 function formatTenths(tenths) {
-  let text = textByTenths.get(tenths);
-  if (text === undefined) {
-    const digits = String(Math.abs(tenths) / TENTHS_PER_POINT).replace(/^0\./, '.');
-    text = (tenths < 0 ? '-' : ' ') + digits;
-    textByTenths.set(tenths, text);
-  }
-  return text;
+  const digits = String(Math.abs(tenths) / TENTHS_PER_POINT).replace(/^0\./, '.');
+  return (tenths < 0 ? '-' : ' ') + digits;
 }
 
-function formatOffset(from, to) {
-  return formatTenths(to.xTenths - from.xTenths) + formatTenths(to.yTenths - from.yTenths);
+// Cached, because number formatting would dominate the drawing time.
+function formatPair(xTenths, yTenths) {
+  const xText = (textCache[xTenths + CACHE_OFFSET] ??= formatTenths(xTenths));
+  const yText = (textCache[yTenths + CACHE_OFFSET] ??= formatTenths(yTenths));
+  return xText + yText;
 }
 
 function formatLine(from, to) {
-  const hasLength = from.xTenths !== to.xTenths || from.yTenths !== to.yTenths;
-  return hasLength ? `l${formatOffset(from, to)}` : '';
+  const xOffset = to.xTenths - from.xTenths;
+  const yOffset = to.yTenths - from.yTenths;
+  return xOffset === 0 && yOffset === 0 ? '' : `l${formatPair(xOffset, yOffset)}`;
 }
 
 // Arguments of quadratic curves that pass through every vertex. vertices.length must be odd.
 function formatCurves(vertices) {
   let text = '';
   for (let index = 2; index < vertices.length; index += 2) {
-    const start = vertices[index - 2];
+    const { xTenths, yTenths } = vertices[index - 2];
     const middle = vertices[index - 1];
     const end = vertices[index];
-    // The control point is 2 × middle − (start + end) / 2, written relative to start.
-    text +=
-      formatTenths(Math.round(2 * middle.xTenths - 1.5 * start.xTenths - 0.5 * end.xTenths)) +
-      formatTenths(Math.round(2 * middle.yTenths - 1.5 * start.yTenths - 0.5 * end.yTenths)) +
-      formatOffset(start, end);
+    const endX = end.xTenths - xTenths;
+    const endY = end.yTenths - yTenths;
+    // The shift halves an integer without a call to Math.floor.
+    const controlX = 2 * (middle.xTenths - xTenths) - (endX >> 1);
+    const controlY = 2 * (middle.yTenths - yTenths) - (endY >> 1);
+    text += formatPair(controlX, controlY) + formatPair(endX, endY);
   }
   return text;
 }
@@ -83,11 +86,12 @@ export function createStrip(edge, oppositeEdge) {
 }
 
 export function joinSubpaths(subpaths) {
-  let currentVertex = createVertex(0, 0);
+  let cursor = createVertex(0, 0);
   let text = '';
-  for (const subpath of subpaths) {
-    text += `m${formatOffset(currentVertex, subpath.start)}${subpath.commands}`;
-    currentVertex = subpath.end;
+  for (const { start, end, commands } of subpaths) {
+    const offset = formatPair(start.xTenths - cursor.xTenths, start.yTenths - cursor.yTenths);
+    text += `m${offset}${commands}`;
+    cursor = end;
   }
   return text.replace(/([lmq]) /g, '$1');
 }

@@ -1,7 +1,7 @@
 // A surface is an array of rulings at equal steps of position. A ruling is the straight line that
 // a stake or base stick follows on the canvas: an origin (x, y) and a step (dx, dy) for each mm.
 import { createPolyline, createStrip, createVertex } from './pathData';
-import { interpolate, sampleRange } from './sampling';
+import { sampleRange } from './sampling';
 
 const CURVES_PER_PERIMETER = 20;
 
@@ -13,11 +13,11 @@ export function getRuling(surface, position) {
   const from = surface[index];
   const to = surface[index + 1];
   return {
-    x: interpolate(from.x, to.x, ratio),
-    y: interpolate(from.y, to.y, ratio),
-    dx: interpolate(from.dx, to.dx, ratio),
-    dy: interpolate(from.dy, to.dy, ratio),
-    normalAngle: interpolate(from.normalAngle, to.normalAngle, ratio),
+    x: from.x + (to.x - from.x) * ratio,
+    y: from.y + (to.y - from.y) * ratio,
+    dx: from.dx + (to.dx - from.dx) * ratio,
+    dy: from.dy + (to.dy - from.dy) * ratio,
+    normalAngle: from.normalAngle + (to.normalAngle - from.normalAngle) * ratio,
   };
 }
 

@@ -23,10 +23,9 @@ export function countCurves(turnAngle) {
   return 1 + Math.floor(turnAngle / MAX_CURVE_ANGLE);
 }
 
-function measureTurn(surface, start, end) {
-  const turn = getRuling(surface, end).normalAngle - getRuling(surface, start).normalAngle;
+function measureTurn(startRuling, endRuling) {
   // Reduces turn to the range 0 to π, since normalAngle wraps at the end of the surface.
-  return Math.acos(Math.cos(turn));
+  return Math.acos(Math.cos(endRuling.normalAngle - startRuling.normalAngle));
 }
 
 // Samples the part of a column's stroke that lies in the range. offset runs from -1 to 1 along it.
@@ -39,15 +38,18 @@ function sampleColumn({ surface, range, pattern, columnCount, isClosed }, column
   if ((end - start) * columnCount < MIN_VISIBLE_LENGTH) return null;
 
   // The sharper half decides, because a square corner can lie within either half.
-  const middle = (start + end) / 2;
-  const halfTurn = Math.max(measureTurn(surface, start, middle), measureTurn(surface, middle, end));
+  const middleRuling = getRuling(surface, (start + end) / 2);
+  const halfTurn = Math.max(
+    measureTurn(getRuling(surface, start), middleRuling),
+    measureTurn(middleRuling, getRuling(surface, end)),
+  );
   const curveCount = countCurves(2 * halfTurn);
   return sampleRange({ start, end }, 2 * curveCount, (position) => {
     const offset = (position * columnCount - centre) / halfLength;
     const taperRatio = 1 - offset * offset;
     const ruling = getRuling(surface, position);
     ruling.x -= RELIEF * taperRatio * Math.cos(ruling.normalAngle);
-    return { ruling, offset, taperRatio };
+    return { ruling, offset, taperRatio, stackRatio: 1 - STACK_TAPER * offset * offset };
   });
 }
 
@@ -73,11 +75,11 @@ function traceStroke(samples, centreMm, riseMm, stackOffsetMm, radiusMm) {
   const upperEdge = [];
   const lowerEdge = [];
   for (let index = 0; index < samples.length; index += 1) {
-    const { ruling, offset, taperRatio } = samples[index];
-    const stackMm = stackOffsetMm * (1 - STACK_TAPER * offset * offset);
-    const axisMm = Math.max(centreMm + riseMm * offset + stackMm, radiusMm * taperRatio);
-    upperEdge.push(getRulingVertex(ruling, axisMm + radiusMm * taperRatio));
-    lowerEdge.push(getRulingVertex(ruling, axisMm - radiusMm * taperRatio));
+    const { ruling, offset, taperRatio, stackRatio } = samples[index];
+    const halfWidthMm = radiusMm * taperRatio;
+    const axisMm = Math.max(centreMm + riseMm * offset + stackOffsetMm * stackRatio, halfWidthMm);
+    upperEdge.push(getRulingVertex(ruling, axisMm + halfWidthMm));
+    lowerEdge.push(getRulingVertex(ruling, axisMm - halfWidthMm));
   }
   return { upperEdge, lowerEdge };
 }
