@@ -3,6 +3,7 @@ import { useDebouncedCallback } from 'use-debounce';
 
 import { applyDesignChange, DEFAULT_DESIGN, normalizeDesign } from '../domain/design';
 import { useFlushOnBackground } from '../hooks/useFlushOnBackground';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { saveBenchDesign } from '../services/benchService';
 import { useAdapters } from './AdaptersContext';
 import { useShowWriteError } from './ToastContext';
@@ -43,14 +44,16 @@ export function BenchDesignProvider({ initialDesign, children }) {
 
   useFlushOnBackground(saveDesign);
 
+  const getDesign = useStableCallback(() => design);
   const actions = useMemo(
     () => ({
+      getDesign,
       changeDesign: (changes) => dispatch({ type: 'change', changes }),
       loadDesign: (loadedDesign) => dispatch({ type: 'load', design: loadedDesign }),
       clearDesign: () => dispatch({ type: 'clear' }),
       flushPendingSave: () => saveDesign.flush(),
     }),
-    [saveDesign],
+    [getDesign, saveDesign],
   );
 
   return (
@@ -60,7 +63,7 @@ export function BenchDesignProvider({ initialDesign, children }) {
   );
 }
 
-/** Re-renders the caller on every bench step. A component that only writes uses useBenchActions. */
+/** Re-renders the caller on every bench step. An event handler uses useBenchActions instead. */
 export function useBenchDesign() {
   return use(BenchDesignContext);
 }

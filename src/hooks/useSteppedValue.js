@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef } from 'react';
 
 import { clampToRange, snapToStep } from '../domain/numbers';
 import { useHaptics } from './useHaptics';
+import { useStableCallback } from './useStableCallback';
 
 /** Moves value within range, with a light tick for each step and a firm tick at a limit. */
 export function useSteppedValue({ value, range, onChange }) {
@@ -33,5 +34,5 @@ export function useSteppedValue({ value, range, onChange }) {
     if (nextValue !== latestValueRef.current) emitValue(nextValue);
   }
 
-  return { stepValue, slideValue };
+  return { stepValue: useStableCallback(stepValue), slideValue };
 }

@@ -19,23 +19,25 @@ export function BenchScreen() {
   const hasFooter = height / fontScale >= MIN_FOOTER_WINDOW_HEIGHT && !isKeyboardVisible;
   return (
     <Screen header={<BenchHeader />} footer={hasFooter && <BenchActions />} isScrollable={false}>
-      <BenchEditor>{!hasFooter && <BenchActions />}</BenchEditor>
+      <BenchLayout preview={<BenchPreview />} results={<BenchResults />}>
+        <BenchFields />
+        {!hasFooter && <BenchActions />}
+      </BenchLayout>
     </Screen>
   );
 }
 
-/** Reads the design below Screen, so that a step re-renders only what shows the design. */
-function BenchEditor({ children }) {
+// Each part reads the design itself, so that a step does not re-render the layout around it.
+function BenchResults() {
   const design = useBenchDesign();
   const { changeDesign } = useBenchActions();
-  const results = calculateBenchResults(design);
   return (
-    <BenchLayout
-      preview={<BenchPreview design={design} warnings={results.warnings} onChange={changeDesign} />}
-      results={<LiveResults design={design} results={results} onChange={changeDesign} />}
-    >
-      <DesignFields design={design} hasSliders onChange={changeDesign} />
-      {children}
-    </BenchLayout>
+    <LiveResults design={design} results={calculateBenchResults(design)} onChange={changeDesign} />
   );
+}
+
+function BenchFields() {
+  const design = useBenchDesign();
+  const { changeDesign } = useBenchActions();
+  return <DesignFields design={design} hasSliders onChange={changeDesign} />;
 }

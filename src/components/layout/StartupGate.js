@@ -6,7 +6,7 @@ import { FONT_ASSETS } from '../../config/fontAssets';
 import { AppearanceProvider } from '../../context/AppearanceContext';
 import { BenchDesignProvider } from '../../context/BenchDesignContext';
 import { ERROR_CODES } from '../../domain/errors';
-import { useSettings } from '../../hooks/queries/useSettings';
+import { SettingsContext, useStoredSettings } from '../../hooks/queries/useSettings';
 import { useStartupState } from '../../hooks/queries/useStartupState';
 import { ErrorState } from '../ui/ErrorState';
 import { ToastProvider } from '../ui/ToastProvider';
@@ -53,11 +53,14 @@ function StartupFailure({ error, onRetry }) {
 }
 
 function StoredStateProviders({ initialDesign, children }) {
+  const settings = useStoredSettings();
   return (
-    <AppearanceProvider preference={useSettings().appearance}>
-      <ToastProvider>
-        <BenchDesignProvider initialDesign={initialDesign}>{children}</BenchDesignProvider>
-      </ToastProvider>
-    </AppearanceProvider>
+    <SettingsContext value={settings}>
+      <AppearanceProvider preference={settings.appearance}>
+        <ToastProvider>
+          <BenchDesignProvider initialDesign={initialDesign}>{children}</BenchDesignProvider>
+        </ToastProvider>
+      </AppearanceProvider>
+    </SettingsContext>
   );
 }

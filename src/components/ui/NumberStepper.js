@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { formatWithUnit } from '../../config/numberFormats';
@@ -107,7 +108,7 @@ export function NumberStepper({
 }
 
 /** Stays enabled at a limit, so that pressing it there plays the firm tick. */
-function StepButton({ direction, fieldName, isWide, onStep }) {
+const StepButton = memo(function StepButton({ direction, fieldName, isWide, onStep }) {
   const styles = useStyles();
   const pressProps = useRepeatingPress(() => onStep(direction));
   return (
@@ -118,7 +119,7 @@ function StepButton({ direction, fieldName, isWide, onStep }) {
       {...pressProps}
     />
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   field: { gap: spacing.sm },

@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { memo, use } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
@@ -13,7 +13,7 @@ function joinQuantities(children) {
 }
 
 /** preset is a key of textPresets; color is a palette key. */
-export function Text({
+export const Text = memo(function Text({
   preset = 'body',
   color = 'textPrimary',
   isCentered,
@@ -31,7 +31,7 @@ export function Text({
       {joinQuantities(children)}
     </NativeText>
   );
-}
+});
 
 const styles = StyleSheet.create({ ...textPresets, centered: { textAlign: 'center' } });
 

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
@@ -10,7 +9,7 @@ import { spacing } from '../../styles/metrics';
 import { Text } from '../ui/Text';
 
 /** preferredMeasure is 'height' or 'rods'. The other is shown if only it has been recorded. */
-export const CalibrationNote = memo(function CalibrationNote({ design, preferredMeasure, style }) {
+export function CalibrationNote({ design, preferredMeasure, style }) {
   const styles = useStyles();
   const { units } = useSettings();
   const calibration = useCalibration(design);
@@ -24,7 +23,7 @@ export const CalibrationNote = memo(function CalibrationNote({ design, preferred
       </Text>
     </View>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   note: {
