@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useReducer } from 'react';
+import { useCallback, useMemo, useReducer } from 'react';
 
 import { EmptyGlossary } from '../components/glossary/EmptyGlossary';
 import { GlossaryHeader } from '../components/glossary/GlossaryHeader';
@@ -30,20 +30,18 @@ export function GlossaryScreen({ navigation }) {
 
 function FilteredGlossary({ navigation }) {
   const [filter, changeFilter] = useReducer(mergeFilter, DEFAULT_GLOSSARY_FILTER);
-  // Rows render in an interruptible pass, so a burst of typing skips the intermediate lists.
-  const listFilter = useDeferredValue(filter);
   const favourites = useFavourites();
   const scroll = useGlossaryScroll();
   const terms = useMemo(
-    () => filterGlossary(listFilter, favourites.termIds),
-    [listFilter, favourites.termIds],
+    () => filterGlossary(filter, favourites.termIds),
+    [filter, favourites.termIds],
   );
   const openTerm = useCallback(
     (termId) => navigation.navigate('TermDetail', { termId }),
     [navigation],
   );
   const title = formatCount(terms.length, 'term');
-  const isFiltered = hasActiveFilter(listFilter);
+  const isFiltered = hasActiveFilter(filter);
   useAnnouncement(isFiltered ? title : null);
 
   function startSearch() {
@@ -55,7 +53,7 @@ function FilteredGlossary({ navigation }) {
     <GlossaryList
       terms={terms}
       title={title}
-      hasLetters={!hasSearchQuery(listFilter)}
+      hasLetters={!hasSearchQuery(filter)}
       favouriteTermIds={favourites.termIds}
       scroll={scroll}
       onOpenTerm={openTerm}
@@ -71,7 +69,7 @@ function FilteredGlossary({ navigation }) {
         />
       }
       emptyState={
-        <EmptyGlossary filter={listFilter} favourites={favourites} onChangeFilter={changeFilter} />
+        <EmptyGlossary filter={filter} favourites={favourites} onChangeFilter={changeFilter} />
       }
     />
   );

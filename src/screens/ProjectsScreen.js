@@ -13,18 +13,12 @@ const EMPTY_FILTER = { status: null, searchText: '' };
 
 export function ProjectsScreen() {
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const [resetCount, setResetCount] = useState(0);
   const scroll = useSearchScroll();
   const counts = useProjectCounts();
   const list = useProjectList(filter);
   // Deferred, so that a keystroke interrupts the rendering of the previous search's rows.
   const projects = useDeferredValue(list.data);
   const isLogEmpty = counts.isSuccess && Object.values(counts.data).every((count) => count === 0);
-
-  function clearFilter() {
-    setFilter(EMPTY_FILTER);
-    setResetCount(resetCount + 1);
-  }
 
   function loadNextPage() {
     if (list.hasNextPage && !list.isError) list.fetchNextPage({ cancelRefetch: false });
@@ -42,6 +36,7 @@ export function ProjectsScreen() {
     <Screen isScrollable={false}>
       <ProjectList
         projects={list.isError ? undefined : projects}
+        isSearching={filter.searchText !== ''}
         listRef={scroll.listRef}
         minContentHeight={isLogEmpty ? 0 : scroll.minContentHeight}
         header={
@@ -53,9 +48,8 @@ export function ProjectsScreen() {
             />
             {!isLogEmpty && (
               <ProjectFilters
-                key={resetCount}
                 filter={filter}
-                onChange={(changes) => setFilter((previous) => ({ ...previous, ...changes }))}
+                onChange={setFilter}
                 onFocusSearch={scroll.scrollToSearch}
               />
             )}
@@ -67,7 +61,7 @@ export function ProjectsScreen() {
             isLogEmpty={isLogEmpty}
             isFiltered={filter.status !== null || filter.searchText !== ''}
             onRetry={reloadProjects}
-            onClearFilter={clearFilter}
+            onClearFilter={() => setFilter(EMPTY_FILTER)}
           />
         }
         onLayout={scroll.measureList}

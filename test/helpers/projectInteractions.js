@@ -4,8 +4,6 @@ import { buildProject } from './buildProject';
 import { changeText, fireAndFlush, openTab } from './interactions';
 import { advanceTime, renderApp } from './renderApp';
 
-const SEARCH_DELAY_MS = 200;
-
 export async function openProject(name) {
   await openTab('Projects');
   await fireAndFlush(screen.getByText(name), 'press');
@@ -21,6 +19,5 @@ export async function renderProjectDetail(overrides, options) {
 
 export async function searchProjects(searchText) {
   await changeText('Search names and notes', searchText);
-  await advanceTime(SEARCH_DELAY_MS);
   await advanceTime();
 }

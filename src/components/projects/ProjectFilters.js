@@ -1,49 +1,34 @@
-import { startTransition, useState } from 'react';
-import { useDebouncedCallback } from 'use-debounce';
+import { memo } from 'react';
 
 import { PROJECT_STATUSES } from '../../domain/projectStatus';
 import { ChipGroup } from '../ui/ChipGroup';
 import { SearchField } from '../ui/SearchField';
 
-const SEARCH_DELAY_MS = 200;
 const STATUS_OPTIONS = [{ id: null, name: 'All' }, ...PROJECT_STATUSES];
 
-/** onChange receives a partial filter. Remounting with a new key resets the search field. */
+/** onChange is the state setter of filter. */
 export function ProjectFilters({ filter, onChange, onFocusSearch }) {
   return (
     <>
-      <DebouncedSearchField
-        initialText={filter.searchText}
-        onSearch={(searchText) => startTransition(() => onChange({ searchText }))}
+      <SearchField
+        label="Search names and notes"
+        value={filter.searchText}
+        onChangeText={(searchText) => onChange((previous) => ({ ...previous, searchText }))}
         onFocus={onFocusSearch}
       />
-      <ChipGroup
-        isScrollable
-        label="Show by status"
-        options={STATUS_OPTIONS}
-        selectedId={filter.status}
-        onSelect={(status) => onChange({ status })}
-      />
+      <StatusChips selectedStatus={filter.status} onChange={onChange} />
     </>
   );
 }
 
-/** Holds the text itself, so that a keystroke does not re-render the list. */
-function DebouncedSearchField({ initialText, onSearch, onFocus }) {
-  const [text, setText] = useState(initialText);
-  const scheduleSearch = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
-
-  function changeText(nextText) {
-    setText(nextText);
-    scheduleSearch(nextText.trim());
-  }
-
+const StatusChips = memo(function StatusChips({ selectedStatus, onChange }) {
   return (
-    <SearchField
-      label="Search names and notes"
-      value={text}
-      onChangeText={changeText}
-      onFocus={onFocus}
+    <ChipGroup
+      isScrollable
+      label="Show by status"
+      options={STATUS_OPTIONS}
+      selectedId={selectedStatus}
+      onSelect={(status) => onChange((previous) => ({ ...previous, status }))}
     />
   );
-}
+});

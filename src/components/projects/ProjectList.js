@@ -11,10 +11,13 @@ import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { ProjectRow } from './ProjectRow';
 
 // Each row draws a basket, so rows are mounted in small batches and only near the viewport.
-const WINDOW_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 5 };
+const WINDOW_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 3 };
+// In screen heights. A keystroke can replace every mounted row, so a search mounts fewer.
+const WINDOW_SIZES = { browse: 3, search: 1.5 };
 
 export function ProjectList({
   projects,
+  isSearching,
   header,
   placeholder,
   listRef,
@@ -52,13 +55,17 @@ export function ProjectList({
       testID="project-list"
       data={projects}
       renderItem={renderRow}
+      strictMode
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={placeholder}
       ItemSeparatorComponent={RowSeparator}
       onLayout={onLayout}
       onEndReached={onEndReached}
+      // In screen heights. By default the next page loads only at the very end of the list.
+      onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentColumnStyle, styles.content, { minHeight: minContentHeight }]}
+      windowSize={isSearching ? WINDOW_SIZES.search : WINDOW_SIZES.browse}
       {...WINDOW_PROPS}
     />
   );

@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
@@ -8,32 +9,42 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
+/** Shows typed text at once. The results render in a transition, which a keystroke interrupts. */
 export function SearchField({ label, value, onChangeText, ...props }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const [text, setText] = useOptimistic(value);
+
+  function changeText(nextText) {
+    startTransition(() => {
+      setText(nextText);
+      onChangeText(nextText);
+    });
+  }
+
   return (
     <View style={styles.field}>
       <TextInput
         role="searchbox"
         aria-label={label}
         placeholder={isLargeText ? 'Search' : label}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={[styles.input, value !== '' && styles.clearableInput]}
+        style={[styles.input, text !== '' && styles.clearableInput]}
         {...props}
       />
       <View style={styles.icon}>
         <Icon name="search" color="textSecondary" />
       </View>
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           icon="close"
           label="Clear search"
           size={20}
-          onPress={() => onChangeText('')}
+          onPress={() => changeText('')}
           style={styles.clearButton}
         />
       )}
