@@ -19,10 +19,7 @@ export function StrokeDiagram({ technique }) {
   const [stepIndex, setStepIndex] = useState(0);
   const model = useMemo(() => buildStrokeModel(technique), [technique]);
   const layout = useMemo(() => calculateStrokeLayout(model), [model]);
-  const scene = useMemo(
-    () => buildStrokeScene(model, layout, stepIndex),
-    [model, layout, stepIndex],
-  );
+  const scene = buildStrokeScene(model, layout, stepIndex);
 
   const { steps } = model;
   const firstRepeatIndex = steps.findIndex(({ isRepeat }) => isRepeat);

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { findTechnique } from '../../content/techniques';
 import { findFigure } from '../../domain/diagrams/figures/figureLookup';
 import { Card } from '../ui/Card';
@@ -8,7 +6,7 @@ import { DiagramCanvas } from './DiagramCanvas';
 import { StrokeDiagram } from './StrokeDiagram';
 
 /** Renders nothing for a term that has no diagram. */
-export const TechniqueDiagram = memo(function TechniqueDiagram({ termId }) {
+export function TechniqueDiagram({ termId }) {
   const technique = findTechnique(termId);
   if (technique) return <StrokeDiagram key={termId} technique={technique} />;
 
@@ -20,4 +18,4 @@ export const TechniqueDiagram = memo(function TechniqueDiagram({ termId }) {
       <Text>{figure.caption}</Text>
     </Card>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { areDesignsEqual, normalizeDesign } from '../../domain/design';
@@ -7,9 +7,11 @@ import { BasketSvg } from './BasketSvg';
 /** Decorative. design may be a stored project whose ids this version does not know. */
 export const BasketThumbnail = memo(
   function BasketThumbnail({ design, size }) {
+    // False in the first render, so that a screen paints its text before it builds its drawings.
+    const shouldDraw = useDeferredValue(true, false);
     return (
-      <View aria-hidden>
-        <BasketSvg design={normalizeDesign(design)} width={size} height={size} />
+      <View aria-hidden style={{ width: size, height: size }}>
+        {shouldDraw && <BasketSvg design={normalizeDesign(design)} width={size} height={size} />}
       </View>
     );
   },

@@ -1,9 +1,7 @@
-import { memo } from 'react';
-
 import { createSwatchDesign } from '../../domain/drawing/swatchDesign';
 import { BasketThumbnail } from './BasketThumbnail';
 
 /** A small basket in a library entry's material or weave. */
-export const EntrySwatch = memo(function EntrySwatch({ entry, size }) {
+export function EntrySwatch({ entry, size }) {
   return <BasketThumbnail design={createSwatchDesign(entry)} size={size} />;
-});
+}
