@@ -23,6 +23,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'dev/screenshots' },
+    { name: 'benchmarks', testDir: 'benchmarks', workers: 1, timeout: 900_000 },
   ],
   webServer: process.env.PREVIEW_URL
     ? []
