@@ -27,5 +27,5 @@ module.exports = defineConfig({
   ],
   webServer: process.env.PREVIEW_URL
     ? []
-    : { command: `npx expo serve dev --port ${PORT}`, port: PORT },
+    : { command: `npx expo serve dev/dist --port ${PORT}`, port: PORT },
 });
