@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { Screen } from '../components/layout/Screen';
 import { NewProjectButton } from '../components/projects/NewProjectButton';
@@ -16,8 +16,6 @@ export function ProjectsScreen() {
   const scroll = useSearchScroll();
   const counts = useProjectCounts();
   const list = useProjectList(filter);
-  // Deferred, so that a keystroke interrupts the rendering of the previous search's rows.
-  const projects = useDeferredValue(list.data);
   const isLogEmpty = counts.isSuccess && Object.values(counts.data).every((count) => count === 0);
 
   function loadNextPage() {
@@ -35,7 +33,7 @@ export function ProjectsScreen() {
   return (
     <Screen isScrollable={false}>
       <ProjectList
-        projects={list.isError ? undefined : projects}
+        projects={list.isError ? undefined : list.data}
         isSearching={filter.searchText !== ''}
         listRef={scroll.listRef}
         minContentHeight={isLogEmpty ? 0 : scroll.minContentHeight}

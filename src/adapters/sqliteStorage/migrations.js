@@ -42,7 +42,8 @@ export const MIGRATIONS = [
         searchText TEXT NOT NULL,
         notes TEXT NOT NULL
       );
-      CREATE INDEX projectsByUpdate ON projects (updatedAt);
+      -- Covers the search condition, so that a search reads only the rows that match.
+      CREATE INDEX projectsByUpdate ON projects (updatedAt, id, searchText);
       CREATE INDEX projectsByStatus ON projects (status, updatedAt);
       CREATE INDEX measuredProjects ON projects (materialId, structureId, finishedAt)
         WHERE status = 'finished' AND actuals IS NOT NULL;

@@ -7,8 +7,8 @@ import { BasketSvg } from './BasketSvg';
 /** Decorative. design may be a stored project whose ids this version does not know. */
 export const BasketThumbnail = memo(
   function BasketThumbnail({ design, size }) {
-    // False in the first render, so that a screen paints its text before it builds its drawings.
-    const shouldDraw = useDeferredValue(true, false);
+    // False in the first render of each design, so that text paints before the drawings are built.
+    const shouldDraw = useDeferredValue(design, null) === design;
     return (
       <View aria-hidden style={{ width: size, height: size }}>
         {shouldDraw && <BasketSvg design={normalizeDesign(design)} width={size} height={size} />}

@@ -15,6 +15,11 @@ const WINDOW_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 3 };
 // In screen heights. A keystroke can replace every mounted row, so a search mounts fewer.
 const WINDOW_SIZES = { browse: 3, search: 1.5 };
 
+// Keying by index lets a keystroke update the mounted rows instead of replacing them.
+function getRowKey(_project, index) {
+  return String(index);
+}
+
 export function ProjectList({
   projects,
   isSearching,
@@ -55,6 +60,7 @@ export function ProjectList({
       testID="project-list"
       data={projects}
       renderItem={renderRow}
+      keyExtractor={isSearching ? getRowKey : undefined}
       strictMode
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={placeholder}
