@@ -8,6 +8,7 @@ module.exports = defineConfig({
   expect: { timeout: 15_000 },
   fullyParallel: true,
   workers: 2,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     // PREVIEW_URL selects a running dev server instead of the exported preview.
