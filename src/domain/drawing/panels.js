@@ -5,7 +5,7 @@ import { getRuling } from './surface';
 import { countCurves } from './weaveStrokes';
 
 // Keeps the path text under 40 KB at Bench size.
-const MAX_STROKE_COUNT = 510;
+const MAX_STROKE_COUNT = 555;
 // The path text of other parts, in strokes.
 const STROKE_COSTS = { stake: 2, handle: 70, plait: 40 };
 // The extra path text of a stroke that turns a corner.
