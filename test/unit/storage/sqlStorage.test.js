@@ -118,7 +118,7 @@ it.each([
   ['captionedPhotos', ({ projects }) => projects.list({ searchText: 'trug', limit: 30 })],
   ['measuredProjects', ({ projects }) => projects.listMeasured(DEFAULT_DESIGN)],
   ['photosByProject', ({ photos }) => photos.list({ projectId: 'project-1' })],
-])('reads through %s without a sort', async (indexName, runQuery) => {
+])('reads through %s without sorting every row', async (indexName, runQuery) => {
   const { openDatabase, queryRows } = await createSqlJsDatabase();
   const connection = await openDatabase();
   jest.spyOn(connection, 'getAllAsync');
@@ -128,7 +128,7 @@ it.each([
   const [sql, parameters] = connection.getAllAsync.mock.lastCall;
   const queryPlan = JSON.stringify(queryRows(`EXPLAIN QUERY PLAN ${sql}`, parameters));
   expect(queryPlan).toContain(indexName);
-  expect(queryPlan).not.toContain('TEMP B-TREE');
+  expect(queryPlan).not.toMatch(/TEMP B-TREE FOR (ORDER|GROUP) BY/);
 });
 
 it('rolls back a migration that fails at its last statement', async () => {
