@@ -32,7 +32,7 @@ export const LARGEST_DESIGN = {
 
 export const LONGEST_PROJECT = {
   ...LARGEST_DESIGN,
-  name: 'Apple picker for Great-Aunt Wilhelmina’s orchard in Somerset',
+  name: 'Apple picker for the north-facing perry orchard on the Moors',
   notes: ''.padEnd(MAX_NOTES_LENGTH, SENTENCE),
 };
 
