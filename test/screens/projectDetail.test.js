@@ -95,6 +95,15 @@ it.each([{}, { materialId: 'rattan' }, { structureId: 'twill' }])(
   },
 );
 
+it('says in the edit sheet what a status change clears', async () => {
+  await renderProjectDetail(FINISHED_FIELDS);
+  await pressButton('Edit');
+
+  await selectOption('Planned');
+
+  expect(screen.getByText('Any other status clears the finish date.')).toBeOnTheScreen();
+});
+
 it('recalculates the saved results when the design is edited', async () => {
   await renderProjectDetail({ spacingMm: 11.1 });
   await pressButton('Edit');

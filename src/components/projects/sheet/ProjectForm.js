@@ -1,15 +1,18 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeStatusChangeLoss } from '../../../domain/descriptions/project';
 import { describeWriteError } from '../../../domain/descriptions/writeError';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../../domain/project';
 import { hasUnsavedChanges } from '../../../domain/projectDraft';
 import { PROJECT_STATUSES } from '../../../domain/projectStatus';
+import { useProject } from '../../../hooks/queries/useProject';
 import { useProjectForm } from '../../../hooks/useProjectForm';
 import { spacing } from '../../../styles/metrics';
 import { Banner } from '../../ui/Banner';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Divider } from '../../ui/Divider';
+import { FieldMessage } from '../../ui/FieldMessage';
 import { scrollToFocusedInput } from '../../ui/scrollToFocusedInput';
 import { SheetContent } from '../../ui/SheetContent';
 import { Text } from '../../ui/Text';
@@ -51,6 +54,9 @@ export function ProjectForm({ draft, hasDraftWriteFailed, onChange, onSaved, onC
     >
       {hasUnsavedChanges(draft) && <Banner isAlert message={RESTORED_MESSAGE} />}
       {!draft.isNotesOnly && <MainFields form={form} nameInputRef={nameInputRef} />}
+      {draft.projectId ? (
+        <StatusChangeNotice projectId={draft.projectId} status={form.fields.status} />
+      ) : null}
       <TextField
         multiline
         label="Notes"
@@ -109,6 +115,12 @@ function WriteFailure({ saveError, hasDraftWriteFailed }) {
       />
     </View>
   );
+}
+
+function StatusChangeNotice({ projectId, status }) {
+  const { data: project } = useProject(projectId);
+  if (!project || project.status === status) return null;
+  return <FieldMessage tone="info" message={describeStatusChangeLoss(project)} />;
 }
 
 const styles = StyleSheet.create({
