@@ -9,7 +9,7 @@ const PROJECTS = [
   buildProject({
     id: 'a',
     name: 'Shelf box',
-    notes: 'For Siân',
+    notes: 'For the crèche',
     updatedAt: '2027-01-02T09:00:00.000Z',
   }),
   buildProject({
@@ -69,7 +69,7 @@ it('counts the projects that the status filter excludes', async () => {
 
 it.each([
   ['CREME', 'Crème tray'],
-  [' sian ', 'Shelf box'],
+  [' creche ', 'Shelf box'],
 ])('finds "%s" in a name or notes, ignoring case and accents', async (text, expectedName) => {
   await renderProjectsTab();
 

@@ -61,7 +61,7 @@ it('updates the results, whole-basket count and warnings with the design', async
 });
 
 it('stores every field', async () => {
-  const name = '100% "Siân\'s" 🧺';
+  const name = '100% "café\'s" 🧺';
   const adapters = await renderSheet({ name, design: { stakes: 24 } });
   await pressButton('Increase stakes');
   await pressButton(/^Shape and finish/);
