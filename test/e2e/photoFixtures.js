@@ -1,4 +1,4 @@
-import { getButton } from './fixtures';
+import { getButton, pressWithDelay } from './fixtures';
 
 const JPEG_START_MARKER_LENGTH = 2;
 // An APP1 segment with one tag, Orientation 6: display the pixels rotated 90° clockwise.
@@ -33,6 +33,6 @@ export async function createJpegFile(page, { width = 800, height = 600, isRotate
 export async function addPhotoFiles(page, sourceLabel, files) {
   await getButton(page, 'Add photo').click();
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, sourceLabel).click();
+  await pressWithDelay(page, sourceLabel);
   await (await fileChooser).setFiles(files);
 }
