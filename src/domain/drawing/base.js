@@ -93,6 +93,7 @@ export function createBasePanel(scene, occlusionRatio) {
     roundCount: Math.ceil((weave.endMm - weave.startMm) / shape.weaverDiameterMm),
     pointsPerMm: (scale + foreshortenedScale) / 2,
     getBrightness: () => BRIGHTNESS.open - BRIGHTNESS.occlusion * occlusionRatio,
+    brightnessPerMm: 0,
   };
 }
 

@@ -37,7 +37,7 @@ function listDrawnBands({ shape, ropeRadius, scale }) {
   });
 }
 
-function listWallPanels(scene, range, visibleStartMm, getBrightness) {
+function listWallPanels(scene, range, visibleStartMm, lighting) {
   if (!range) return [];
   const { dx, dy } = getRuling(scene.wall, (range.start + range.end) / 2);
   return listDrawnBands(scene)
@@ -50,12 +50,27 @@ function listWallPanels(scene, range, visibleStartMm, getBrightness) {
       pointsPerMm: Math.hypot(dx, dy),
       columnRatio: 1,
       cornerCount: scene.shape.isRectangular ? 4 : 0,
-      getBrightness,
+      ...lighting,
     }));
 }
 
-function getOuterBrightness(normalAngle) {
-  return OUTER_BRIGHTNESS.ambient + OUTER_BRIGHTNESS.direct * getIllumination(normalAngle);
+function createOuterLighting() {
+  const { ambient, direct } = OUTER_BRIGHTNESS;
+  return {
+    getBrightness: (normalAngle) => ambient + direct * getIllumination(normalAngle),
+    brightnessPerMm: 0,
+  };
+}
+
+// The inside darkens from the rim downwards. getBrightness is for a height of 0.
+function createInnerLighting(wallHeightMm, depthMm) {
+  const { ambient, direct, depth } = INNER_BRIGHTNESS;
+  const brightnessPerMm = depth / depthMm;
+  return {
+    getBrightness: (normalAngle) =>
+      ambient + direct * getIllumination(normalAngle + Math.PI) - brightnessPerMm * wallHeightMm,
+    brightnessPerMm,
+  };
 }
 
 // How far down the inside of the back wall can be seen over the front wall.
@@ -69,13 +84,10 @@ function measureVisibleDepth({ wall, rimBounds, innerRange }) {
 function listPanels(scene) {
   const { wallHeightMm } = scene.shape;
   const depthMm = measureVisibleDepth(scene);
-  const getInnerBrightness = (normalAngle, heightMm) =>
-    INNER_BRIGHTNESS.ambient +
-    INNER_BRIGHTNESS.direct * getIllumination(normalAngle + Math.PI) -
-    (INNER_BRIGHTNESS.depth * (wallHeightMm - heightMm)) / depthMm;
+  const innerLighting = createInnerLighting(wallHeightMm, depthMm);
   return [
-    listWallPanels(scene, scene.outerRange, 0, getOuterBrightness),
-    listWallPanels(scene, scene.innerRange, wallHeightMm - depthMm, getInnerBrightness),
+    listWallPanels(scene, scene.outerRange, 0, createOuterLighting()),
+    listWallPanels(scene, scene.innerRange, wallHeightMm - depthMm, innerLighting),
     depthMm > wallHeightMm ? [createBasePanel(scene, wallHeightMm / depthMm)] : [],
   ];
 }

@@ -1,66 +1,76 @@
 // Coordinates are rounded to integer tenths of a point and written as relative commands, which
 // keeps the path text short without accumulating rounding errors.
 const TENTHS_PER_POINT = 10;
+// Saves an interpreter two lookups for each of thousands of calls.
+const { round } = Math;
 
-// Text by tenths + CACHE_OFFSET. An interpreter reads an array much faster than a Map; a value
-// outside the preallocated range is still cached, as a property.
+// Text by tenths + CACHE_OFFSET, because number formatting would dominate the drawing time. An
+// interpreter reads an array much faster than a Map; a value outside the preallocated range is
+// still cached, as a property.
 const CACHE_OFFSET = 4096;
-const textCache = new Array(2 * CACHE_OFFSET).fill(null);
+const firstNumberCache = new Array(2 * CACHE_OFFSET).fill(null);
+const nextNumberCache = new Array(2 * CACHE_OFFSET).fill(null);
 
-// Includes the leading separator.
-function formatTenths(tenths) {
-  const digits = String(Math.abs(tenths) / TENTHS_PER_POINT).replace(/^0\./, '.');
-  return (tenths < 0 ? '-' : ' ') + digits;
+function formatFirstNumber(tenths) {
+  return String(tenths / TENTHS_PER_POINT).replace(/^(-?)0\./, '$1.');
 }
 
-// Cached, because number formatting would dominate the drawing time.
-function formatPair(xTenths, yTenths) {
-  const xText = (textCache[xTenths + CACHE_OFFSET] ??= formatTenths(xTenths));
-  const yText = (textCache[yTenths + CACHE_OFFSET] ??= formatTenths(yTenths));
+// A minus sign also separates two numbers.
+function formatNextNumber(tenths) {
+  return (tenths < 0 ? '' : ' ') + formatFirstNumber(tenths);
+}
+
+function formatFirstPair(xTenths, yTenths) {
+  const xText = (firstNumberCache[xTenths + CACHE_OFFSET] ??= formatFirstNumber(xTenths));
+  const yText = (nextNumberCache[yTenths + CACHE_OFFSET] ??= formatNextNumber(yTenths));
+  return xText + yText;
+}
+
+function formatNextPair(xTenths, yTenths) {
+  const xText = (nextNumberCache[xTenths + CACHE_OFFSET] ??= formatNextNumber(xTenths));
+  const yText = (nextNumberCache[yTenths + CACHE_OFFSET] ??= formatNextNumber(yTenths));
   return xText + yText;
 }
 
 function formatLine(from, to) {
   const xOffset = to.xTenths - from.xTenths;
   const yOffset = to.yTenths - from.yTenths;
-  return xOffset === 0 && yOffset === 0 ? '' : `l${formatPair(xOffset, yOffset)}`;
+  return xOffset === 0 && yOffset === 0 ? '' : `l${formatFirstPair(xOffset, yOffset)}`;
 }
 
-// Arguments of quadratic curves that pass through every vertex. vertices.length must be odd.
-function formatCurves(vertices) {
-  let text = '';
-  for (let index = 2; index < vertices.length; index += 2) {
-    const { xTenths, yTenths } = vertices[index - 2];
-    const middle = vertices[index - 1];
-    const end = vertices[index];
-    const endX = end.xTenths - xTenths;
-    const endY = end.yTenths - yTenths;
-    // The shift halves an integer without a call to Math.floor.
-    const controlX = 2 * (middle.xTenths - xTenths) - (endX >> 1);
-    const controlY = 2 * (middle.yTenths - yTenths) - (endY >> 1);
-    text += formatPair(controlX, controlY) + formatPair(endX, endY);
-  }
-  return text;
+// The quadratic curve that passes through three vertices.
+function formatCurve({ xTenths, yTenths }, middle, end) {
+  const endX = end.xTenths - xTenths;
+  const endY = end.yTenths - yTenths;
+  // The shift halves an integer without a call to Math.floor.
+  const controlX = 2 * (middle.xTenths - xTenths) - (endX >> 1);
+  const controlY = 2 * (middle.yTenths - yTenths) - (endY >> 1);
+  return `q${formatFirstPair(controlX, controlY)}${formatNextPair(endX, endY)}`;
 }
 
 export function createVertex(x, y) {
-  return { xTenths: Math.round(x * TENTHS_PER_POINT), yTenths: Math.round(y * TENTHS_PER_POINT) };
+  return { xTenths: round(x * TENTHS_PER_POINT), yTenths: round(y * TENTHS_PER_POINT) };
 }
 
-export function interpolateVertex(from, to, ratio) {
+/**
+ * A line along the middle of a strip. It lies edgeRatio of the way from edge to oppositeEdge, and
+ * is lengthRatio of the middle curve's chord long.
+ */
+export function createStripTangent(edge, oppositeEdge, { edgeRatio, lengthRatio }) {
+  const index = (edge.length - 1) / 2;
+  const previous = edge[index - 1];
+  const next = edge[index + 1];
+  const { xTenths, yTenths } = edge[index];
+  const opposite = oppositeEdge[index];
+  const xLength = round((next.xTenths - previous.xTenths) * lengthRatio);
+  const yLength = round((next.yTenths - previous.yTenths) * lengthRatio);
+  const startX = round(xTenths + (opposite.xTenths - xTenths) * edgeRatio - xLength / 2);
+  const startY = round(yTenths + (opposite.yTenths - yTenths) * edgeRatio - yLength / 2);
   return {
-    xTenths: Math.round(from.xTenths + (to.xTenths - from.xTenths) * ratio),
-    yTenths: Math.round(from.yTenths + (to.yTenths - from.yTenths) * ratio),
+    start: { xTenths: startX, yTenths: startY },
+    end: { xTenths: startX + xLength, yTenths: startY + yLength },
+    commands: `l${formatFirstPair(xLength, yLength)}`,
   };
-}
-
-/** A line centred on middle and parallel to the chord from previous to next. */
-export function createTangent(previous, middle, next, lengthRatio) {
-  const xOffset = Math.round(((next.xTenths - previous.xTenths) * lengthRatio) / 2);
-  const yOffset = Math.round(((next.yTenths - previous.yTenths) * lengthRatio) / 2);
-  const start = { xTenths: middle.xTenths - xOffset, yTenths: middle.yTenths - yOffset };
-  const end = { xTenths: middle.xTenths + xOffset, yTenths: middle.yTenths + yOffset };
-  return { start, end, commands: formatLine(start, end) };
 }
 
 export function createPolyline(vertices) {
@@ -72,26 +82,37 @@ export function createLine(startX, startY, endX, endY) {
   return createPolyline([createVertex(startX, startY), createVertex(endX, endY)]);
 }
 
+/** A smooth line through an odd number of vertices. */
 export function createCurve(vertices) {
-  const commands = `q${formatCurves(vertices)}`;
+  let commands = '';
+  for (let index = 2; index < vertices.length; index += 2) {
+    commands += formatCurve(vertices[index - 2], vertices[index - 1], vertices[index]);
+  }
   return { start: vertices[0], end: vertices[vertices.length - 1], commands };
 }
 
-/** The closed subpath between two curves that run in the same direction. */
+/** The closed subpath between two curves with the same direction and vertex count. */
 export function createStrip(edge, oppositeEdge) {
-  const returnEdge = oppositeEdge.slice().reverse();
-  const endCap = formatLine(edge[edge.length - 1], returnEdge[0]);
-  const commands = `q${formatCurves(edge)}${endCap && `${endCap}q`}${formatCurves(returnEdge)}z`;
-  return { start: edge[0], end: edge[0], commands };
+  const lastIndex = edge.length - 1;
+  // Grows outwards from the far end: edge is prepended, and oppositeEdge is appended in reverse.
+  let commands = formatLine(edge[lastIndex], oppositeEdge[lastIndex]);
+  for (let index = lastIndex; index > 0; index -= 2) {
+    commands =
+      formatCurve(edge[index - 2], edge[index - 1], edge[index]) +
+      commands +
+      formatCurve(oppositeEdge[index], oppositeEdge[index - 1], oppositeEdge[index - 2]);
+  }
+  return { start: edge[0], end: edge[0], commands: `${commands}z` };
 }
 
 export function joinSubpaths(subpaths) {
   let cursor = createVertex(0, 0);
   let text = '';
-  for (const { start, end, commands } of subpaths) {
-    const offset = formatPair(start.xTenths - cursor.xTenths, start.yTenths - cursor.yTenths);
+  for (let index = 0; index < subpaths.length; index += 1) {
+    const { start, end, commands } = subpaths[index];
+    const offset = formatFirstPair(start.xTenths - cursor.xTenths, start.yTenths - cursor.yTenths);
     text += `m${offset}${commands}`;
     cursor = end;
   }
-  return text.replace(/([lmq]) /g, '$1');
+  return text;
 }

@@ -10,7 +10,11 @@ export function mapIndexes(count, getValue) {
 
 /** Returns stepCount + 1 values: both ends of the range are sampled. */
 export function sampleRange({ start, end }, stepCount, getValue) {
-  return mapIndexes(stepCount + 1, (index) => getValue(interpolate(start, end, index / stepCount)));
+  const values = [];
+  for (let index = 0; index <= stepCount; index += 1) {
+    values.push(getValue(start + (end - start) * (index / stepCount)));
+  }
+  return values;
 }
 
 function measureSegments(points) {

@@ -1,4 +1,4 @@
-import { createTangent, createStrip, interpolateVertex, joinSubpaths } from './pathData';
+import { createStrip, createStripTangent, joinSubpaths } from './pathData';
 
 // Indexes into a material's tone ramp, darkest first. Rods use the indexes between gap and highlight.
 export const TONES = { shadow: 0, gap: 1, highlight: 10 };
@@ -25,16 +25,14 @@ export function createRodPath(subpaths, fillTone, strokeWidth) {
 }
 
 function createHighlight({ upperEdge, lowerEdge }) {
-  const index = (upperEdge.length - 1) / 2;
-  const centre = interpolateVertex(upperEdge[index], lowerEdge[index], HIGHLIGHT.edgeRatio);
-  return createTangent(upperEdge[index - 1], centre, upperEdge[index + 1], HIGHLIGHT.lengthRatio);
+  return createStripTangent(upperEdge, lowerEdge, HIGHLIGHT);
 }
 
 function groupRodsByTone(rods, tones, strokeWidth) {
   const groups = tones.map(() => []);
   rods.forEach(({ upperEdge, lowerEdge, brightness }) => {
-    const index = Math.min(Math.floor(brightness * tones.length), tones.length - 1);
-    groups[Math.max(index, 0)].push(createStrip(upperEdge, lowerEdge));
+    const index = brightness > 0 ? Math.floor(brightness * tones.length) : 0;
+    (groups[index] ?? groups.at(-1)).push(createStrip(upperEdge, lowerEdge));
   });
   return groups.map((subpaths, index) => createRodPath(subpaths, tones[index], strokeWidth));
 }

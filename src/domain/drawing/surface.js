@@ -21,6 +21,11 @@ export function getRuling(surface, position) {
   };
 }
 
+/** The normalAngle of the nearest ruling, which is cheaper than interpolating one. */
+export function getNormalAngle(surface, position) {
+  return surface[Math.round((position - Math.floor(position)) * (surface.length - 1))].normalAngle;
+}
+
 export function getRulingPoint(ruling, distanceMm) {
   return { x: ruling.x + ruling.dx * distanceMm, y: ruling.y + ruling.dy * distanceMm };
 }

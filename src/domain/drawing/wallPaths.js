@@ -16,7 +16,7 @@ const BACKING_PAINTS = { solid: { fillTone: TONES.gap }, gaps: { fillTone: 5, op
 
 function buildWeavePaths(scene, panels, tones) {
   if (panels.length === 0) return [];
-  const rods = panels.flatMap(buildPanelRods);
+  const rods = buildPanelRods(panels);
   const mainPanel = panels.reduce((main, panel) => (panel.rowCount > main.rowCount ? panel : main));
   return buildRodPaths(rods, tones, mainPanel.rodThickness * OUTLINE_RATIO, scene.isThumbnail);
 }

@@ -1,11 +1,13 @@
 // A panel is one weave on part of a surface:
 // { surface, range, pattern, startMm, endMm, rowCount, columnCount, getBrightness, ... }.
 import { getNoise, sampleRange } from './sampling';
-import { getRuling, getRulingVertex } from './surface';
+import { getNormalAngle, getRuling, getRulingVertex } from './surface';
 
 const UNBOUNDED_RANGE = { start: -Infinity, end: Infinity };
 const MAX_CURVE_ANGLE = 1;
 const MIN_VISIBLE_LENGTH = 0.3;
+// Below this ratio of its thickness, both edges of a stroke share one vertex.
+const MAX_TIP_TAPER_RATIO = 0.001;
 // The outline supplies the rest of a rod's thickness.
 const FILL_RATIO = 0.86;
 // How far, in points, the middle of a stroke stands out from the wall.
@@ -23,9 +25,9 @@ export function countCurves(turnAngle) {
   return 1 + Math.floor(turnAngle / MAX_CURVE_ANGLE);
 }
 
-function measureTurn(startRuling, endRuling) {
+function measureTurn(startAngle, endAngle) {
   // Reduces turn to the range 0 to π, since normalAngle wraps at the end of the surface.
-  return Math.acos(Math.cos(endRuling.normalAngle - startRuling.normalAngle));
+  return Math.acos(Math.cos(endAngle - startAngle));
 }
 
 // Samples the part of a column's stroke that lies in the range. offset runs from -1 to 1 along it.
@@ -38,10 +40,10 @@ function sampleColumn({ surface, range, pattern, columnCount, isClosed }, column
   if ((end - start) * columnCount < MIN_VISIBLE_LENGTH) return null;
 
   // The sharper half decides, because a square corner can lie within either half.
-  const middleRuling = getRuling(surface, (start + end) / 2);
+  const middleAngle = getNormalAngle(surface, (start + end) / 2);
   const halfTurn = Math.max(
-    measureTurn(getRuling(surface, start), middleRuling),
-    measureTurn(middleRuling, getRuling(surface, end)),
+    measureTurn(getNormalAngle(surface, start), middleAngle),
+    measureTurn(middleAngle, getNormalAngle(surface, end)),
   );
   const curveCount = countCurves(2 * halfTurn);
   return sampleRange({ start, end }, 2 * curveCount, (position) => {
@@ -49,7 +51,8 @@ function sampleColumn({ surface, range, pattern, columnCount, isClosed }, column
     const taperRatio = 1 - offset * offset;
     const ruling = getRuling(surface, position);
     ruling.x -= RELIEF * taperRatio * Math.cos(ruling.normalAngle);
-    return { ruling, offset, taperRatio, stackRatio: 1 - STACK_TAPER * offset * offset };
+    const stackRatio = 1 - STACK_TAPER * offset * offset;
+    return { ruling, offset, taperRatio, stackRatio, isTip: taperRatio < MAX_TIP_TAPER_RATIO };
   });
 }
 
@@ -59,7 +62,7 @@ function getRowDisplacement(panel, columnIndex, rowIndex) {
     const phase = (2 * Math.PI * BUCKLE.waveCount * columnIndex) / panel.columnCount;
     return BUCKLE.amplitude * fade * Math.sin(phase + rowIndex * BUCKLE.phasePerRow);
   }
-  return panel.hasGaps ? GAPS.rowNoise * getNoise(columnIndex, rowIndex) : 0;
+  return GAPS.rowNoise * getNoise(columnIndex, rowIndex);
 }
 
 // A rod keeps its shade for several strokes. In sets, the rods form bands that climb the wall.
@@ -71,60 +74,59 @@ function getRodShade(pattern, columnIndex, row) {
   return BRIGHTNESS_NOISE.rod * getNoise(rodIndex, row);
 }
 
-function traceStroke(samples, centreMm, riseMm, stackOffsetMm, radiusMm) {
-  const upperEdge = [];
-  const lowerEdge = [];
+function traceRod(samples, centreMm, riseMm, stackOffsetMm, radiusMm, brightness) {
+  const upperEdge = new Array(samples.length);
+  const lowerEdge = new Array(samples.length);
   for (let index = 0; index < samples.length; index += 1) {
-    const { ruling, offset, taperRatio, stackRatio } = samples[index];
+    const { ruling, offset, taperRatio, stackRatio, isTip } = samples[index];
     const halfWidthMm = radiusMm * taperRatio;
     const axisMm = Math.max(centreMm + riseMm * offset + stackOffsetMm * stackRatio, halfWidthMm);
-    upperEdge.push(getRulingVertex(ruling, axisMm + halfWidthMm));
-    lowerEdge.push(getRulingVertex(ruling, axisMm - halfWidthMm));
+    const upperVertex = getRulingVertex(ruling, axisMm + halfWidthMm);
+    upperEdge[index] = upperVertex;
+    lowerEdge[index] = isTip ? upperVertex : getRulingVertex(ruling, axisMm - halfWidthMm);
   }
-  return { upperEdge, lowerEdge };
+  return { upperEdge, lowerEdge, brightness };
 }
 
-function buildColumnRods(panel, columnIndex, samples) {
-  const { pattern, rowCount, startMm, endMm } = panel;
+// One stroke for each row that passes in front of the column. rodOffset selects a rod of a slew.
+function addColumnRods(rods, panel, { columnIndex, samples, rodOffset }) {
+  const { pattern, rowCount, firstRowIndex, startMm, endMm, brightnessPerMm } = panel;
+  const { period, isSlantAlternating } = pattern;
   const rowMm = (endMm - startMm) / rowCount;
   const thickness = pattern.thickness * (panel.hasGaps ? GAPS.thicknessRatio : 1);
   const radiusMm = (thickness * FILL_RATIO * rowMm) / 2;
+  const slantMm = (pattern.slant * rowMm) / 2;
+  const stackOffsetMm = rodOffset * rowMm;
+  const isDisplaced = panel.isBuckled || panel.hasGaps;
   const { ruling } = samples[(samples.length - 1) / 2];
-  const rods = [];
-  for (let rowIndex = panel.firstRowIndex; rowIndex < rowCount; rowIndex += 1) {
-    if ((columnIndex + rowIndex) % pattern.period !== 0) continue;
-    const row = rowIndex + 0.5 + getRowDisplacement(panel, columnIndex, rowIndex);
-    const centreMm = startMm + row * rowMm;
-    const direction = pattern.isSlantAlternating && rowIndex % 2 === 1 ? -1 : 1;
-    const riseMm = (direction * pattern.slant * rowMm) / 2;
-    for (const rodOffset of pattern.rodOffsets) {
-      const { upperEdge, lowerEdge } = traceStroke(
-        samples,
-        centreMm,
-        riseMm,
-        rodOffset * rowMm,
-        radiusMm,
-      );
-      rods.push({
-        upperEdge,
-        lowerEdge,
-        brightness:
-          panel.getBrightness(ruling.normalAngle, centreMm) +
-          getRodShade(pattern, columnIndex, rowIndex + rodOffset) +
-          BRIGHTNESS_NOISE.stroke * getNoise(rowIndex, columnIndex),
-      });
-    }
+  const columnBrightness = panel.getBrightness(ruling.normalAngle);
+  for (let rowIndex = firstRowIndex; rowIndex < rowCount; rowIndex += 1) {
+    if ((columnIndex + rowIndex) % period !== 0) continue;
+    const displacement = isDisplaced ? getRowDisplacement(panel, columnIndex, rowIndex) : 0;
+    const centreMm = startMm + (rowIndex + 0.5 + displacement) * rowMm;
+    const riseMm = isSlantAlternating && rowIndex % 2 === 1 ? -slantMm : slantMm;
+    const brightness =
+      columnBrightness +
+      brightnessPerMm * centreMm +
+      getRodShade(pattern, columnIndex, rowIndex + rodOffset) +
+      BRIGHTNESS_NOISE.stroke * getNoise(rowIndex, columnIndex);
+    rods.push(traceRod(samples, centreMm, riseMm, stackOffsetMm, radiusMm, brightness));
   }
-  return rods;
 }
 
-export function buildPanelRods(panel) {
-  const { range, pattern, columnCount, isClosed } = panel;
-  const firstIndex = isClosed ? 0 : Math.floor(range.start * columnCount - pattern.length);
+/** Returns { upperEdge, lowerEdge, brightness } for each stroke of the panels. */
+export function buildPanelRods(panels) {
   const rods = [];
-  for (let index = firstIndex; index < range.end * columnCount; index += 1) {
-    const samples = sampleColumn(panel, index);
-    if (samples) rods.push(...buildColumnRods(panel, index, samples));
+  for (const panel of panels) {
+    const { range, pattern, columnCount, isClosed } = panel;
+    const firstIndex = isClosed ? 0 : Math.floor(range.start * columnCount - pattern.length);
+    for (let columnIndex = firstIndex; columnIndex < range.end * columnCount; columnIndex += 1) {
+      const samples = sampleColumn(panel, columnIndex);
+      if (!samples) continue;
+      for (const rodOffset of pattern.rodOffsets) {
+        addColumnRods(rods, panel, { columnIndex, samples, rodOffset });
+      }
+    }
   }
   return rods;
 }
