@@ -42,19 +42,28 @@ export function validateBatchTimes({ soakedAt, removedAt }, now) {
   return removedAt && removedAt < soakedAt ? 'The rods cannot come out before they went in.' : null;
 }
 
-function startSoak(project, now) {
-  const { weaveAt, batches } = buildSoakState(project, now);
-  // Reverting an accidental status change must not restart an active soak.
-  if (batches.some((batch) => batch.record && !isBatchOverdue(batch))) return project.soak;
+export function isSoakActive(project, now) {
+  return buildSoakState(project, now).batches.some(
+    (batch) => batch.record && !isBatchOverdue(batch),
+  );
+}
 
-  // A plan staggers the sizes, so only the longest soak starts. Without one, every size does.
+function startSoak(project, now) {
+  // Reverting an accidental status change must not restart an active soak.
+  if (isSoakActive(project, now)) return project.soak;
+
+  const { weaveAt } = buildSoakState(project, now);
   const hasPlan = weaveAt !== null && weaveAt > now;
   const durations = listSoakDurations(project);
   const longestHours = durations[0].soakHourRange.max;
+  // A shorter soak starts later, so that its rods keep until the others are usable. Without a
+  // plan, a difference within the mellowing time does not justify a second start.
+  const shouldStartNow = ({ soakHourRange, mellowHours }) =>
+    longestHours - soakHourRange.max <= (hasPlan ? 0 : mellowHours);
   return {
     weaveAt: hasPlan ? project.soak.weaveAt : null,
     batches: durations
-      .filter(({ soakHourRange }) => !hasPlan || soakHourRange.max === longestHours)
+      .filter(shouldStartNow)
       .map(({ sizeId }) => buildBatchRecord(project, { sizeId, soakedAt: now })),
   };
 }

@@ -88,12 +88,16 @@ export function buildSoakState(project, now) {
   const weaveAt = project.soak?.weaveAt ? new Date(project.soak.weaveAt) : null;
   const immediateBatches = buildBatches(project, now, null);
   const earliestAt = findLatestDate([now, ...immediateBatches.map(({ usableAt }) => usableAt)]);
-  const conflict = weaveAt && findConflict(immediateBatches, weaveAt);
+  const isWeaving = project.status === 'inProgress';
+  // Weaving that began as planned is not late.
+  const targetAt = isWeaving && weaveAt < now ? null : weaveAt;
+  const conflict = targetAt && findConflict(immediateBatches, targetAt);
   return {
+    isWeaving,
     weaveAt,
     conflict,
     earliestWeaveAt: roundToNearestMinutes(earliestAt, SUGGESTION_ROUNDING),
-    batches: buildBatches(project, now, weaveAt && !conflict ? weaveAt : earliestAt),
+    batches: buildBatches(project, now, targetAt && !conflict ? targetAt : earliestAt),
   };
 }
 

@@ -212,3 +212,14 @@ it('reports on Project Detail the soaking rods that a design edit made unnecessa
 
   expect(screen.getByText(/no longer needs the 5 ft buff willow/)).toBeOnTheScreen();
 });
+
+it('does not ask for the rods to be taken out once weaving has begun', async () => {
+  await renderProjectDetail();
+  await pressButton('Start soaking');
+  jest.setSystemTime(new Date(2027, 0, 10, 9, 0));
+  await pressButton('Mark in progress');
+
+  await pressButton('Soak plan');
+
+  expect(screen.getByText('Weaving has begun')).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { isKnownDesign } from '../design';
 import { PROJECT_STATUSES } from '../projectStatus';
+import { isSoakActive } from '../soakRecord';
 import { isSoakRequired } from '../soakSchedule';
 import { describeWeave } from './design';
 
@@ -22,9 +23,16 @@ export function suggestNextStatus(project) {
 }
 
 /** What a status change would delete from project, or null if nothing. */
-export function describeStatusChangeLoss({ finishedAt, soak }) {
-  if (finishedAt) return 'Any other status clears the finish date.';
-  return soak?.batches.length > 0 ? 'Going back to Planned clears the soak times.' : null;
+export function describeStatusChangeLoss(project, now) {
+  const { status, finishedAt, soak } = project;
+  const hasSoakTimes = soak?.batches.length > 0;
+  const hasStaleSoak = hasSoakTimes && isKnownDesign(project) && !isSoakActive(project, now);
+  const sentences = [
+    finishedAt && 'Any other status clears the finish date.',
+    hasSoakTimes && status !== 'planned' && 'Going back to Planned clears the soak times.',
+    hasStaleSoak && status !== 'soaking' && 'Soaking starts the soak again from now.',
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
 }
 
 /** For example "French randing in buff willow". */

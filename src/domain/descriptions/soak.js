@@ -9,6 +9,14 @@ const FRESH_MATERIAL_STEP = {
   isOverdue: false,
 };
 
+const WEAVING_STEP = {
+  text: 'Weaving has begun',
+  advice: 'Record when the rods went in and came out, to see how long they will keep.',
+  isOverdue: false,
+};
+// During weaving, these phases mean that a time was not recorded.
+const UNRECORDED_PHASES = ['due', 'overSoaked'];
+
 // rods is the noun phrase for the batch. formatShortTime and formatFullTime each format an instant.
 const PHASE_DESCRIBERS = {
   scheduled: ({ soakAt }, { rods, formatShortTime, formatFullTime }) => ({
@@ -69,8 +77,11 @@ export function describeSoakConflict({ conflict, weaveAt, earliestWeaveAt }, now
 
 /** Returns { text, advice, isOverdue } for the next thing to do. state is from buildSoakState. */
 export function describeSoakSummary(state, now) {
-  const { batches, weaveAt, conflict, earliestWeaveAt } = state;
+  const { batches, weaveAt, conflict, earliestWeaveAt, isWeaving } = state;
   if (batches.length === 0) return FRESH_MATERIAL_STEP;
+  if (isWeaving && UNRECORDED_PHASES.includes(findMostUrgentBatch(batches).phase)) {
+    return WEAVING_STEP;
+  }
   if (batches.some(({ record }) => record)) return describeUrgentBatch(batches, now);
   if (conflict) return describeSoakConflict(state, now);
   if (weaveAt) return describeUrgentBatch(batches, now);

@@ -1,6 +1,7 @@
 import { describeStatusChangeLoss } from '../../../domain/descriptions/project';
 import { describeWriteError } from '../../../domain/descriptions/writeError';
 import { PROJECT_STATUSES } from '../../../domain/projectStatus';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
@@ -23,8 +24,13 @@ const STATUS_OPTIONS = PROJECT_STATUSES.map(({ id, name }) => {
 });
 
 export function StatusDialog({ project, writeError, onSelect, onClose }) {
+  const now = useCurrentTime();
   return (
-    <Dialog title="Change status" message={describeStatusChangeLoss(project)} onClose={onClose}>
+    <Dialog
+      title="Change status"
+      message={describeStatusChangeLoss(project, now)}
+      onClose={onClose}
+    >
       {writeError ? <Banner tone="danger" message={describeWriteError(writeError)} /> : null}
       <OptionList
         label="Status"

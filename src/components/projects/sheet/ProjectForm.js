@@ -7,6 +7,7 @@ import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../../domain/project';
 import { hasUnsavedChanges } from '../../../domain/projectDraft';
 import { PROJECT_STATUSES } from '../../../domain/projectStatus';
 import { useProject } from '../../../hooks/queries/useProject';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useProjectForm } from '../../../hooks/useProjectForm';
 import { spacing } from '../../../styles/metrics';
 import { Banner } from '../../ui/Banner';
@@ -119,8 +120,9 @@ function WriteFailure({ saveError, hasDraftWriteFailed }) {
 
 function StatusChangeNotice({ projectId, status }) {
   const { data: project } = useProject(projectId);
+  const now = useCurrentTime();
   if (!project || project.status === status) return null;
-  return <FieldMessage tone="info" message={describeStatusChangeLoss(project)} />;
+  return <FieldMessage tone="info" message={describeStatusChangeLoss(project, now)} />;
 }
 
 const styles = StyleSheet.create({
