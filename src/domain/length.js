@@ -10,6 +10,7 @@ import { normalizePunctuation } from './text';
 const MM_PER_INCH = 25.4;
 const INCHES_PER_FOOT = 12;
 const INCH_PRECISION = 0.01;
+const MIN_APPROXIMATE_INCHES = 0.25;
 const APPROXIMATE_PRECISION_MM = 5;
 
 const INCH = { lengthMm: MM_PER_INCH, pattern: /^(ins?|inch|inches|"|'')$/ };
@@ -59,11 +60,11 @@ export function formatLength(lengthMm, units) {
   return `${formatLengthValue(lengthMm, units)} ${units}`;
 }
 
-/** Formats an estimate to the nearest 5 mm or quarter inch. */
+/** Formats an estimate to the nearest 5 mm or quarter inch, and never as 0 in. */
 export function formatApproximateLength(lengthMm, units) {
   const value =
     units === 'in'
-      ? formatQuarters(lengthMm / MM_PER_INCH)
+      ? formatQuarters(Math.max(lengthMm / MM_PER_INCH, MIN_APPROXIMATE_INCHES))
       : roundToMultiple(lengthMm, APPROXIMATE_PRECISION_MM);
   return `${value} ${units}`;
 }

@@ -1,5 +1,5 @@
 import { useAdapters } from '../context/AdaptersContext';
-import { useSettings } from './queries/useSettings';
+import { useSettings } from '../context/SettingsContext';
 
 const DISABLED_HAPTICS = { playTick() {}, playFirmTick() {} };
 

@@ -11,9 +11,9 @@ import { Text } from '../components/ui/Text';
 import { ValueList } from '../components/ui/ValueList';
 import { findLibraryEntry } from '../content/library';
 import { useBenchActions } from '../context/BenchDesignContext';
+import { useSettings } from '../context/SettingsContext';
 import { useShowToast } from '../context/ToastContext';
 import { listEntryParameters } from '../domain/descriptions/libraryEntry';
-import { useSettings } from '../hooks/queries/useSettings';
 
 export function LibraryDetailScreen({ navigation, route }) {
   const entry = findLibraryEntry(route.params.entryId);

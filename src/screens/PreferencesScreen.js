@@ -9,8 +9,9 @@ import { Card } from '../components/ui/Card';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { SwitchRow } from '../components/ui/SwitchRow';
 import { Text } from '../components/ui/Text';
+import { useSettings } from '../context/SettingsContext';
 import { useShowToast } from '../context/ToastContext';
-import { useSettings, useUpdateSettings } from '../hooks/queries/useSettings';
+import { useUpdateSettings } from '../hooks/queries/useStoredSettings';
 
 const UNIT_OPTIONS = [
   { id: 'mm', name: 'Millimetres' },

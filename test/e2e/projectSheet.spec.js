@@ -59,7 +59,7 @@ for (const [method, closeSheet] of Object.entries(CLOSE_METHODS)) {
   });
 }
 
-test('scrolls by touch, and returns to a blank name on Save', async ({ page }) => {
+test('scrolls back to a blank name on Save', async ({ page }) => {
   await dispatchDrag(page, [{ x: 8, y: 800, dy: -SWIPE_DISTANCE }]);
   await expect(getField(page, 'Notes')).toBeInViewport({ ratio: 1 });
 

@@ -1,6 +1,6 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
 
 const OPEN_INDEX = 0;
 const CLOSED_INDEX = -1;
@@ -9,8 +9,8 @@ export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;
 export const BottomSheetModalProvider = PortalProvider;
 
-export function BottomSheetBackdrop({ onPress }) {
-  return <Pressable testID="sheet-backdrop" onPress={() => onPress()} />;
+export function BottomSheetBackdrop({ children }) {
+  return children;
 }
 
 /**

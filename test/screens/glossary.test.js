@@ -114,15 +114,23 @@ it('reverts a star and shows a message when its write fails', async () => {
   expect(screen.getByText(/Not enough space/)).toBeOnTheScreen();
 });
 
-it('keeps the terms listed when reading favourites fails, and retries', async () => {
+it('keeps the terms listed when reading favourites fails', async () => {
+  const { adapters } = await renderApp();
+  adapters.storage.failReads();
+
+  await openTab('Glossary');
+
+  expect(screen.getByText('Your favourites could not be read.')).toBeOnTheScreen();
+  expect(getFavouriteCheckbox('Base')).not.toBeChecked();
+});
+
+it('reads the favourites again on "Try again"', async () => {
   const { adapters } = await renderApp();
   await adapters.storage.favourites.put({ termId: 'base', createdAt: '2027-01-01T09:00:00.000Z' });
   adapters.storage.failReads();
   await openTab('Glossary');
-  expect(screen.getByText('Your favourites could not be read.')).toBeOnTheScreen();
-  expect(getFavouriteCheckbox('Base')).not.toBeChecked();
-
   adapters.storage.clearFailures();
+
   await pressButton('Try again');
 
   expect(getFavouriteCheckbox('Base')).toBeChecked();

@@ -110,6 +110,16 @@ it('stores no bench state after deleting all data', async () => {
   expect(await adapters.storage.benchState.get()).toBeNull();
 });
 
+it('keeps the dialog open on Cancel while the deletion runs', async () => {
+  const { adapters } = await renderApp();
+  adapters.storage.compact = () => new Promise(() => {});
+  await confirmDeletion('DELETE');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
 it('reports a failed deletion inside the dialog', async () => {
   const { adapters } = await renderApp();
   adapters.storage.failWrites();

@@ -168,13 +168,20 @@ it('clears startedAt of a project that is planned again', async () => {
   expect(screen.getByLabelText('Start date: Not set')).toBeOnTheScreen();
 });
 
-it('loads the design onto the Bench, and restores the previous one on Undo', async () => {
-  await renderProjectDetail({ diameterMm: 420 }, { design: { diameterMm: 180 } });
+it('loads the design onto the Bench', async () => {
+  await renderProjectDetail({ diameterMm: 420 });
 
   await pressButton('Reopen on Bench');
+
   expect(screen.getByLabelText('Base diameter')).toHaveDisplayValue('420');
+});
+
+it('restores the previous Bench design on Undo', async () => {
+  await renderProjectDetail({ diameterMm: 420 }, { design: { diameterMm: 180 } });
+  await pressButton('Reopen on Bench');
 
   await pressButton('Undo');
+
   expect(screen.getByLabelText('Base diameter')).toHaveDisplayValue('180');
 });
 

@@ -155,7 +155,7 @@ it('reopens an unsaved sheet after the app is killed', async () => {
   expect(screen.getByLabelText('Stakes')).toHaveDisplayValue('25');
 });
 
-it('stores a draft on backgrounding, and applies a restored edit to its project', async () => {
+it('saves an edit that backgrounding interrupted to its own project', async () => {
   const adapters = await renderProjectDetail();
   await pressButton('Edit');
   await changeText('Name', 'Creel');
@@ -201,7 +201,7 @@ it('reports a draft that could not be stored', async () => {
 async function createUndeletedDraft() {
   const adapters = await renderProjectDetail();
   await pressButton('Add notes');
-  await changeText('Notes', 'For Ann');
+  await changeText('Notes', 'For the market');
   await advanceTime(DRAFT_DELAY_MS);
   adapters.storage.failWrites();
   await discardChanges();
@@ -217,7 +217,7 @@ it('keeps a status that changed after the restored draft was stored', async () =
   await pressButton('Save');
 
   expect(await adapters.storage.projects.list()).toMatchObject([
-    { notes: 'For Ann', status: 'soaking' },
+    { notes: 'For the market', status: 'soaking' },
   ]);
 });
 

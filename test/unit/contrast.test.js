@@ -1,4 +1,5 @@
 import { palettes, tones } from '../../src/styles/colors';
+import { DIAGRAM_COLORS } from '../../src/styles/diagramColors';
 import { textPresets } from '../../src/styles/typography';
 
 function buildPairs(foregrounds, backgrounds) {
@@ -16,7 +17,14 @@ const TEXT_PAIRS = [
   ...Object.values(tones).map(({ foreground, background }) => [foreground, background]),
   ['textPrimary', 'primarySurface'],
   ['onPrimary', 'primary'],
-  ['onPanelAccent', 'panelAccent'],
+  ...buildPairs(['onPanelAccent'], ['panelAccent', 'onPanel']),
+];
+
+// surface is the app's token: a diagram is drawn on a Card.
+const DIAGRAM_TEXT_PAIRS = [
+  ...buildPairs(['text'], ['surface', 'tag', 'ring']),
+  ['note', 'surface'],
+  ['onWorking', 'working'],
 ];
 
 const CONTROL_PAIRS = [
@@ -39,7 +47,13 @@ function calculateContrastRatio(...hexColors) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-describe.each(Object.entries(palettes))('the %s palette', (_scheme, colors) => {
+describe.each(Object.entries(palettes))('the %s palette', (scheme, colors) => {
+  it.each(DIAGRAM_TEXT_PAIRS)('gives diagram %s a contrast of 7:1 on %s', (...keys) => {
+    const hexColors = keys.map((key) => DIAGRAM_COLORS[scheme][key] ?? colors[key]);
+
+    expect(calculateContrastRatio(...hexColors)).toBeGreaterThanOrEqual(7);
+  });
+
   it.each(TEXT_PAIRS)('gives %s text a contrast of 7:1 on %s', (foreground, background) => {
     expect(calculateContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
       7,

@@ -93,6 +93,7 @@ it.each([
   [325, 'in', '12¾ in'],
   [329.4, 'in', '13 in'],
   [12, 'in', '½ in'],
+  [2, 'in', '¼ in'],
 ])('approximates %d mm with units %s as %j', (lengthMm, units, expected) => {
   expect(formatApproximateLength(lengthMm, units)).toBe(expected);
 });

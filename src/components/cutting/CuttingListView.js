@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NUMBER_FORMATS } from '../../config/numberFormats';
+import { useSettings } from '../../context/SettingsContext';
 import { scaleCuttingList } from '../../domain/cuttingList';
 import { describeFinishedHeight, describeSizeTotal } from '../../domain/descriptions/cuttingTotals';
 import { isKnownDesign } from '../../domain/design';
-import { useSettings } from '../../hooks/queries/useSettings';
 import { radii, spacing } from '../../styles/metrics';
 import { Card } from '../ui/Card';
 import { NumberStepper } from '../ui/NumberStepper';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { useSettings } from '../../context/SettingsContext';
 import { describeNextStep } from '../../domain/descriptions/nextStep';
-import { useSettings } from '../../hooks/queries/useSettings';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../styles/metrics';
 import { contentColumnStyle } from '../../styles/sharedStyles';

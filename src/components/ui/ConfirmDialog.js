@@ -16,12 +16,17 @@ export function ConfirmDialog({
   children,
   ...dialogProps
 }) {
+  // A write in progress cannot be cancelled, and the dialog must stay open to report its result.
+  function cancelIfIdle() {
+    if (!isBusy) onCancel();
+  }
+
   return (
-    <Dialog tone={tone} onClose={onCancel} {...dialogProps}>
+    <Dialog tone={tone} onClose={cancelIfIdle} {...dialogProps}>
       {children}
       {writeError ? <Banner tone="danger" message={describeWriteError(writeError)} /> : null}
       <ButtonRow>
-        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        <Button label={cancelLabel} variant="secondary" isDisabled={isBusy} onPress={onCancel} />
         <Button
           label={confirmLabel}
           variant={tone === 'danger' ? 'danger' : 'primary'}

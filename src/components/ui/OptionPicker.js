@@ -15,7 +15,7 @@ export function OptionPicker({ label, valueText, options, selectedId, onSelect }
 
   function selectOption(id) {
     setIsExpanded(false);
-    onSelect(id);
+    if (id !== selectedId) onSelect(id);
   }
 
   return (

@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../context/AppearanceContext';
@@ -59,16 +59,7 @@ export function Sheet({ controller, height = '96%', onCloseRequest, children }) 
   }, [requestClose]);
 
   const renderBackdrop = useCallback(
-    (backdropProps) => (
-      <BottomSheetBackdrop
-        {...backdropProps}
-        {...NOT_ACCESSIBLE}
-        appearsOnIndex={OPEN_INDEX}
-        disappearsOnIndex={CLOSED_INDEX}
-        pressBehavior={OPEN_INDEX}
-        onPress={requestClose}
-      />
-    ),
+    (backdropProps) => <SheetBackdrop {...backdropProps} onPress={requestClose} />,
     [requestClose],
   );
 
@@ -95,6 +86,27 @@ export function Sheet({ controller, height = '96%', onCloseRequest, children }) 
     >
       <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
     </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop({ onPress, ...backdropProps }) {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      {...NOT_ACCESSIBLE}
+      appearsOnIndex={OPEN_INDEX}
+      disappearsOnIndex={CLOSED_INDEX}
+      // Every other behaviour starts an animation, which can cancel the one from dismiss().
+      pressBehavior="none"
+    >
+      <Pressable
+        testID="sheet-backdrop"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onPress()}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -12,7 +12,7 @@ function joinQuantities(children) {
   return typeof children === 'string' ? children.replace(QUANTITY_PATTERN, '$1\u00a0$2') : children;
 }
 
-/** preset is a key of textPresets; color is a palette key. */
+/** preset is a key of textPresets; color is a palette key. selectable text copies unchanged. */
 export const Text = memo(function Text({
   preset = 'body',
   color = 'textPrimary',
@@ -28,7 +28,7 @@ export const Text = memo(function Text({
       style={[styles[preset], colorStyles[color], isCentered && styles.centered, style]}
       {...props}
     >
-      {joinQuantities(children)}
+      {props.selectable ? children : joinQuantities(children)}
     </NativeText>
   );
 });

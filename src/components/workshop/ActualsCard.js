@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { useSettings } from '../../context/SettingsContext';
 import { calculatePlannedFigures } from '../../domain/actuals';
 import { listActualComparisons } from '../../domain/descriptions/actuals';
-import { useSettings } from '../../hooks/queries/useSettings';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/metrics';
 import { buildTableRow } from '../../styles/sharedStyles';

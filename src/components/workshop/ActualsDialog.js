@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { NUMBER_FORMATS } from '../../config/numberFormats';
+import { useSettings } from '../../context/SettingsContext';
 import { validateActual } from '../../domain/actuals';
 import { useProjectMutation } from '../../hooks/queries/useProjectMutation';
-import { useSettings } from '../../hooks/queries/useSettings';
 import { saveActuals } from '../../services/workshopService';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { TextField } from '../ui/TextField';

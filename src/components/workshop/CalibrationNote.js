@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { useSettings } from '../../context/SettingsContext';
 import { calculateBenchResults } from '../../domain/benchResults';
 import { describeCalibration } from '../../domain/descriptions/actuals';
 import { useCalibration } from '../../hooks/queries/useCalibration';
-import { useSettings } from '../../hooks/queries/useSettings';
 import { spacing } from '../../styles/metrics';
 import { Text } from '../ui/Text';
 

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { useSettings } from '../../context/SettingsContext';
 import {
   describeCounterState,
   describeWovenHeight,
   SHORT_STAGE_NAMES,
   STAGE_NAMES,
 } from '../../domain/descriptions/weaving';
-import { useSettings } from '../../hooks/queries/useSettings';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSettings } from '../../context/SettingsContext';
 import { describeStage } from '../../domain/descriptions/weaving';
-import { useSettings } from '../../hooks/queries/useSettings';
 import { useOpenTerm } from '../../hooks/useOpenTerm';
 import { spacing } from '../../styles/metrics';
 import { Card } from '../ui/Card';

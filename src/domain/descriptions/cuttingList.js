@@ -1,9 +1,6 @@
 import { formatApproximateLength, formatExpectedLength } from '../length';
 import { formatCount } from '../text';
 
-// A smaller shortfall would round to "0 in".
-const MIN_REPORTED_SHORTFALL_MM = 5;
-
 const HANDLE_TEXTS = {
   bow: {
     title: 'Bow handle',
@@ -69,7 +66,7 @@ const STAGE_DESCRIBERS = {
 export function describeCuttingRow(row, units) {
   const shortfall =
     row.shortfallMm > 0
-      ? `Rods about ${formatExpectedLength(Math.max(row.shortfallMm, MIN_REPORTED_SHORTFALL_MM), units)} too short`
+      ? `Rods about ${formatExpectedLength(Math.ceil(row.shortfallMm), units)} too short`
       : null;
   return { ...STAGE_DESCRIBERS[row.stage](row, units), shortfall };
 }

@@ -17,8 +17,9 @@ function describeStakeChange(design, fix) {
   }
   const stakes = fix.stakes ? `${fix.stakes} stakes of ${size.label}` : `${size.label} stakes`;
   const rods = fix.weaverSizeId ? `${stakes} and weavers` : stakes;
+  const shortLabel = fix.stakes ? `${fix.stakes} of ${size.label}` : `Use ${size.label}`;
   return {
-    shortLabel: fix.stakes ? `${fix.stakes} of ${size.label}` : `Use ${size.label}`,
+    shortLabel: fix.isWovenInSets ? `${shortLabel}, sets` : shortLabel,
     label: `Use ${rods}${suffix}`,
   };
 }

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../../context/AppearanceContext';
-import { useBenchActions, useBenchDesign } from '../../../context/BenchDesignContext';
+import { useBenchActions } from '../../../context/BenchDesignContext';
+import { useSettings } from '../../../context/SettingsContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { listDesignSettings } from '../../../domain/descriptions/design';
 import { isKnownDesign } from '../../../domain/design';
-import { useSettings } from '../../../hooks/queries/useSettings';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../styles/metrics';
 import { buildTableRow } from '../../../styles/sharedStyles';
@@ -37,11 +37,11 @@ export function DesignCard({ project }) {
 
 function ReopenOnBenchButton({ project }) {
   const navigation = useNavigation();
-  const previousDesign = useBenchDesign();
-  const { loadDesign } = useBenchActions();
+  const { getDesign, loadDesign } = useBenchActions();
   const showToast = useShowToast();
 
   function reopenOnBench() {
+    const previousDesign = getDesign();
     loadDesign(project);
     navigation.popTo('Tabs', { screen: 'Bench' });
     showToast({

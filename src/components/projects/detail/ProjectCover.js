@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useSettings } from '../../../context/SettingsContext';
 import { isKnownDesign } from '../../../domain/design';
-import { useSettings } from '../../../hooks/queries/useSettings';
 import { useElementSize } from '../../../hooks/useElementSize';
 import { BasketDrawing } from '../../drawing/BasketDrawing';
 import { SquaredGrid } from '../../drawing/SquaredGrid';

@@ -1,6 +1,6 @@
+import { useSettings } from '../../../context/SettingsContext';
 import { describeProject, getStatusName } from '../../../domain/descriptions/project';
 import { formatLengthValue } from '../../../domain/length';
-import { useSettings } from '../../../hooks/queries/useSettings';
 import { StatTile } from '../../ui/StatTile';
 import { SummaryPanel } from '../../ui/SummaryPanel';
 

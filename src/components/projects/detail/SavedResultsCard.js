@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { useSettings } from '../../../context/SettingsContext';
 import { describeWarning } from '../../../domain/descriptions/warnings';
 import { isKnownDesign } from '../../../domain/design';
-import { useSettings } from '../../../hooks/queries/useSettings';
 import { spacing } from '../../../styles/metrics';
 import { CuttingListButton } from '../../bench/CuttingListButton';
 import { ResultsStrip } from '../../bench/ResultsStrip';

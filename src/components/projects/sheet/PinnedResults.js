@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook } from '../../../context/AppearanceContext';
+import { useSettings } from '../../../context/SettingsContext';
 import { calculateBenchResults } from '../../../domain/benchResults';
 import { buildCuttingList } from '../../../domain/cuttingList';
 import { summarizeWarnings } from '../../../domain/descriptions/warnings';
 import { isKnownDesign } from '../../../domain/design';
-import { useSettings } from '../../../hooks/queries/useSettings';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { spacing } from '../../../styles/metrics';
 import { LiveResults } from '../../bench/LiveResults';
