@@ -9,7 +9,14 @@ import { spacing } from '../../styles/metrics';
 import { contentColumnStyle } from '../../styles/sharedStyles';
 
 /** Owns the background, safe area and keyboard. header and footer stay fixed around children. */
-export function Screen({ header, footer, isScrollable = true, scrollRef, children }) {
+export function Screen({
+  header,
+  footer,
+  isFooterFullWidth = false,
+  isScrollable = true,
+  scrollRef,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -39,7 +46,9 @@ export function Screen({ header, footer, isScrollable = true, scrollRef, childre
           )}
           {footer ? (
             <View style={styles.footer}>
-              <View style={contentColumnStyle}>{footer}</View>
+              <View style={[contentColumnStyle, isFooterFullWidth && styles.fullWidth]}>
+                {footer}
+              </View>
             </View>
           ) : null}
         </View>
@@ -55,4 +64,5 @@ const useStyles = createStylesHook((colors) => ({
   content: { gap: spacing.md, paddingBottom: spacing.xl },
   topGap: { paddingTop: spacing.lg },
   footer: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  fullWidth: { maxWidth: '100%' },
 }));

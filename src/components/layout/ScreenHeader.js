@@ -9,13 +9,18 @@ import { LimitedFontScale } from '../ui/LimitedFontScale';
 import { Text } from '../ui/Text';
 
 /** Header of a pushed screen: Back, the title, and children as trailing actions. */
-export const ScreenHeader = memo(function ScreenHeader({ title, isFullWidth = false, children }) {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  titleLineCount = 2,
+  isFullWidth = false,
+  children,
+}) {
   const navigation = useNavigation();
   return (
     <View style={[contentColumnStyle, styles.header, isFullWidth && styles.fullWidth]}>
       <IconButton icon="back" label="Back" size={28} onPress={navigation.goBack} />
       <LimitedFontScale>
-        <Text preset="title" role="heading" numberOfLines={2} style={styles.title}>
+        <Text preset="title" role="heading" numberOfLines={titleLineCount} style={styles.title}>
           {title}
         </Text>
         {children}
