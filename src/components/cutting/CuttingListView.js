@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { NUMBER_FORMATS } from '../../config/numberFormats';
 import { useSettings } from '../../context/SettingsContext';
 import { scaleCuttingList } from '../../domain/cuttingList';
-import { describeFinishedHeight, describeSizeTotal } from '../../domain/descriptions/cuttingTotals';
+import { describeSizeTotal } from '../../domain/descriptions/cuttingTotals';
 import { isKnownDesign } from '../../domain/design';
 import { radii, spacing } from '../../styles/metrics';
 import { Card } from '../ui/Card';
@@ -12,7 +12,7 @@ import { NumberStepper } from '../ui/NumberStepper';
 import { Text } from '../ui/Text';
 import { ValueList } from '../ui/ValueList';
 import { CalibrationNote } from '../workshop/CalibrationNote';
-import { CuttingRow } from './CuttingRow';
+import { CuttingRowsCard } from './CuttingRowsCard';
 import { CuttingSummary } from './CuttingSummary';
 
 const BASKET_COUNT_RANGE = { min: 1, max: 99, step: 1 };
@@ -23,8 +23,7 @@ export function CuttingListView({ cuttingList, design }) {
   const { units } = useSettings();
   const [basketCount, setBasketCount] = useState(1);
   const batchList = scaleCuttingList(cuttingList, basketCount);
-  const { rows, sizeTotals, weightKgRange } = batchList;
-  const digitCount = Math.max(...rows.map(({ rodCount }) => String(rodCount).length));
+  const { sizeTotals, weightKgRange } = batchList;
 
   return (
     <>
@@ -44,21 +43,7 @@ export function CuttingListView({ cuttingList, design }) {
           onChange={setBasketCount}
         />
       </Card>
-      <Card style={styles.rowsCard}>
-        <View>
-          {rows.map((row) => (
-            <CuttingRow
-              key={`${row.stage}-${row.sizeId}`}
-              row={row}
-              digitCount={digitCount}
-              units={units}
-            />
-          ))}
-        </View>
-        <Text preset="annotation" color="textSecondary">
-          {describeFinishedHeight(batchList, units)}
-        </Text>
-      </Card>
+      <CuttingRowsCard cuttingList={batchList} />
       {isKnownDesign(design) && (
         <CalibrationNote design={design} preferredMeasure="rods" style={styles.calibration} />
       )}
@@ -76,5 +61,4 @@ export function CuttingListView({ cuttingList, design }) {
 const styles = StyleSheet.create({
   calibration: { paddingVertical: spacing.sm, borderRadius: radii.md },
   batchCard: { paddingVertical: spacing.sm },
-  rowsCard: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

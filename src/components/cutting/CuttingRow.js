@@ -9,10 +9,9 @@ import { spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';
 import { RuledRow } from '../ui/RuledRow';
 import { Text } from '../ui/Text';
-import { ToneBadge } from '../ui/ToneBadge';
 import { Touchable } from '../ui/Touchable';
 
-export function CuttingRow({ row, digitCount, units }) {
+export function CuttingRow({ row, digitCount, isSizeVisible, units }) {
   const openTerm = useOpenTerm();
   const isLargeText = useIsLargeText();
   const { title, detail, termId, shortfall } = describeCuttingRow(row, units);
@@ -33,14 +32,20 @@ export function CuttingRow({ row, digitCount, units }) {
               <Text preset="bodyStrong" style={styles.title}>
                 {title}
               </Text>
-              <Text preset="caption" color="textSecondary">
-                {sizeLabel}
-              </Text>
+              {isSizeVisible && (
+                <Text preset="caption" color="textSecondary">
+                  {sizeLabel}
+                </Text>
+              )}
             </View>
             <Text preset="caption" color="textSecondary">
               {detail}
             </Text>
-            {shortfall ? <ToneBadge label={shortfall} tone="warning" /> : null}
+            {shortfall ? (
+              <Text preset="captionStrong" color="warning">
+                {shortfall}
+              </Text>
+            ) : null}
           </View>
           {!isLargeText && <Icon name="info" size={20} color="textSecondary" />}
         </View>
