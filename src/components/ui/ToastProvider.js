@@ -72,8 +72,8 @@ function Toast({ message, tone = 'primary', action, onDismiss }) {
 const useStyles = createStylesHook((colors) => ({
   overlay: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
+    left: spacing.lg,
+    right: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
