@@ -4,11 +4,11 @@ import { buildBasketPaths } from '../../domain/drawing/basketPaths';
 import { WILLOW_TONES } from '../../styles/willowTones';
 
 /** children are SVG elements to draw over the basket. */
-export function BasketSvg({ design, width, height, insets, progress, children }) {
+export function BasketSvg({ design, width, height, insets, progress, viewBox, children }) {
   const tones = WILLOW_TONES[design.materialId];
   const paths = buildBasketPaths(design, { width, height, insets, progress });
   return (
-    <Svg width={width} height={height}>
+    <Svg width={width} height={height} viewBox={viewBox}>
       {paths.map(({ d, fillTone, strokeTone, strokeWidth, opacity }, index) => (
         <Path
           key={index}

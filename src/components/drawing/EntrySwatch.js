@@ -1,7 +1,24 @@
-import { createSwatchDesign } from '../../domain/drawing/swatchDesign';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_THUMBNAIL_SIZE } from '../../domain/drawing/scene';
+import { createSwatchDesign, WEAVE_CLOSE_UP } from '../../domain/drawing/swatchDesign';
+import { radii } from '../../styles/metrics';
 import { BasketThumbnail } from './BasketThumbnail';
 
-/** A small basket in a library entry's material or weave. */
+/** A small basket in a library entry's material or weave. A weave's thumbnail is a close-up. */
 export function EntrySwatch({ entry, size }) {
-  return <BasketThumbnail design={createSwatchDesign(entry)} size={size} />;
+  const design = createSwatchDesign(entry);
+  if (entry.kind === 'material' || size > MAX_THUMBNAIL_SIZE) {
+    return <BasketThumbnail design={design} size={size} />;
+  }
+
+  const { left, top, side } = WEAVE_CLOSE_UP;
+  const viewBox = [left, top, side, side].map((ratio) => ratio * size).join(' ');
+  return (
+    <View style={styles.frame}>
+      <BasketThumbnail design={design} size={size} viewBox={viewBox} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ frame: { borderRadius: radii.md, overflow: 'hidden' } });

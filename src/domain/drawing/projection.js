@@ -1,7 +1,7 @@
 import { traceOutline } from './outline';
 
 // Radians above the horizontal. A tray and a bare base are seen from higher, so that the base shows.
-const ELEVATIONS = { basket: 0.33, tray: 0.56, base: 0.8 };
+const ELEVATIONS = { basket: 0.33, tray: 0.56, base: 1.3 };
 // Radians about the vertical axis, chosen so that no face or handle is seen edge-on.
 const YAWS = {
   round: { none: 0, bow: 1.02, 'side-pair': 0.6 },

@@ -5,7 +5,7 @@ import { createProjection } from './projection';
 import { measureBounds } from './sampling';
 import { findVisibleRanges, getRulingPoint } from './surface';
 
-const MAX_THUMBNAIL_SIZE = 100;
+export const MAX_THUMBNAIL_SIZE = 100;
 const MARGIN = { constant: 2, sizeRatio: 0.035 };
 const NO_INSETS = { left: 0, right: 0, bottom: 0 };
 // A rope is drawn thicker than scale where its strands would otherwise be illegible.
