@@ -3,9 +3,8 @@ import { DESIGN_RANGES, getStakeSize, getWeaverSize, isSetWeavingAvailable } fro
 import { findLargestInteger, findNearestValue } from './rangeSearch';
 import { hasValidSpacing } from './spacing';
 import { findValidStakeRange } from './stakeRange';
-import { hasWarning, isEvenCountRequired } from './warnings';
+import { hasWarning, isEvenCountRequired, SPACING_WARNINGS } from './warnings';
 
-const SPACING_WARNINGS = ['buckle', 'gap'];
 const PARITY_WARNINGS = ['oddStakeCount', 'evenStakeCount', 'chasingRequired'];
 
 // Best first. A strategy takes (design, isEffective) and returns its smallest change, or null.

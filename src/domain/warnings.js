@@ -21,6 +21,8 @@ const WARNING_PREDICATES = {
     design.form === 'tray' && calculateSidingHeight(design) > calculateMaxTrayHeight(design),
 };
 
+export const SPACING_WARNINGS = ['buckle', 'gap'];
+
 const WARNING_CODES = Object.keys(WARNING_PREDICATES);
 
 function isContinuousOnEvenStakes(design) {

@@ -1,6 +1,5 @@
-import { useWindowDimensions } from 'react-native';
-
 import { BenchActions } from '../components/bench/BenchActions';
+import { BenchCuttingCard } from '../components/bench/BenchCuttingCard';
 import { BenchHeader } from '../components/bench/BenchHeader';
 import { BenchLayout } from '../components/bench/BenchLayout';
 import { BenchPreview } from '../components/bench/BenchPreview';
@@ -9,35 +8,40 @@ import { LiveResults } from '../components/bench/LiveResults';
 import { Screen } from '../components/layout/Screen';
 import { useBenchActions, useBenchDesign } from '../context/BenchDesignContext';
 import { calculateBenchResults } from '../domain/benchResults';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-
-const MIN_FOOTER_WINDOW_HEIGHT = 560;
+import { useBenchLayout } from '../hooks/useBenchLayout';
 
 export function BenchScreen() {
-  const { height, fontScale } = useWindowDimensions();
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const hasFooter = height / fontScale >= MIN_FOOTER_WINDOW_HEIGHT && !isKeyboardVisible;
+  const layout = useBenchLayout();
   return (
-    <Screen header={<BenchHeader />} footer={hasFooter && <BenchActions />} isScrollable={false}>
-      <BenchLayout preview={<BenchPreview />} results={<BenchResults />}>
-        <BenchFields />
-        {!hasFooter && <BenchActions />}
+    <Screen
+      header={<BenchHeader />}
+      footer={layout.hasFooter && <BenchActions />}
+      isFooterFullWidth
+      isScrollable={false}
+    >
+      <BenchLayout
+        layout={layout}
+        preview={<BenchPreview isPinned={!layout.hasScrollingPreview} />}
+        results={<BenchResults shouldFlagSpacing={!layout.hasPinnedPreview} />}
+        cuttingList={<BenchCuttingCard />}
+      >
+        <BenchFields isShapeInitiallyExpanded={layout.hasTallColumns} />
+        {!layout.hasFooter && <BenchActions />}
       </BenchLayout>
     </Screen>
   );
 }
 
 // Each part reads the design itself, so that a step does not re-render the layout around it.
-function BenchResults() {
+function BenchResults(props) {
   const design = useBenchDesign();
   const { changeDesign } = useBenchActions();
-  return (
-    <LiveResults design={design} results={calculateBenchResults(design)} onChange={changeDesign} />
-  );
+  const results = calculateBenchResults(design);
+  return <LiveResults design={design} results={results} onChange={changeDesign} {...props} />;
 }
 
-function BenchFields() {
+function BenchFields(props) {
   const design = useBenchDesign();
   const { changeDesign } = useBenchActions();
-  return <DesignFields design={design} hasSliders onChange={changeDesign} />;
+  return <DesignFields design={design} hasSliders onChange={changeDesign} {...props} />;
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { buildProject } from '../helpers/buildProject';
 import { changeText, pressButton, pressByRole, submitText } from '../helpers/interactions';
@@ -33,6 +33,19 @@ it('totals each rod length separately', async () => {
   expect(screen.getByText('99 rods of 5 ft')).toBeOnTheScreen();
   expect(screen.getByText('32 rods of 6 ft')).toBeOnTheScreen();
 });
+
+it.each([
+  ['5ft', 0],
+  ['6ft', 1],
+])(
+  'with stakeSizeId %s shows %i rod lengths on the siding row',
+  async (stakeSizeId, expectedCount) => {
+    await openBenchCuttingList({ design: { stakeSizeId } });
+    const sidingRow = screen.getByRole('link', { name: /^Siding/ });
+
+    expect(within(sidingRow).queryAllByText('5 ft')).toHaveLength(expectedCount);
+  },
+);
 
 it('multiplies the rods and the weight by the basket count', async () => {
   await openBenchCuttingList();
@@ -85,7 +98,7 @@ it('saves the bench design as a project', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('heading', { name: 'Shopper' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Cutting list, 140 rods in all' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Cutting list, Whole basket: 140' })).toBeOnTheScreen();
 });
 
 it("shows a project's saved list even when its materialId is unknown", async () => {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatWithUnit } from '../../config/numberFormats';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useRepeatingPress } from '../../hooks/useRepeatingPress';
 import { useSteppedValue } from '../../hooks/useSteppedValue';
@@ -11,6 +12,7 @@ import { useTypedValue } from '../../hooks/useTypedValue';
 import { spacing } from '../../styles/metrics';
 import { buildControlOutline } from '../../styles/sharedStyles';
 import { textPresets } from '../../styles/typography';
+import { Deferred } from './Deferred';
 import { FieldMessage } from './FieldMessage';
 import { IconButton } from './IconButton';
 import { RangeSlider } from './RangeSlider';
@@ -24,8 +26,9 @@ const STEP_BUTTON_WIDTH = 56;
 
 function useStepperLayout({ hasUnit, hasSlider }) {
   const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   // Otherwise the buttons would wrap alone, away from their value.
-  const isLabelAbove = useIsNarrowWindow() && hasUnit && !hasSlider;
+  const isLabelAbove = useIsNarrowWindow() && !hasSlider && (hasUnit || isLargeText);
   return {
     inputWidth: INPUT_WIDTHS[hasUnit ? 'quantity' : 'count'] * fontScale,
     labelBasis: isLabelAbove ? '100%' : MIN_LABEL_WIDTH * fontScale,
@@ -91,13 +94,15 @@ export function NumberStepper({
         <View style={[styles.controls, hasSlider && styles.fullWidth]}>
           <StepButton direction={-1} {...buttonProps} />
           {hasSlider && (
-            <RangeSlider
-              label={label}
-              value={value}
-              range={range}
-              markedRange={markedRange}
-              onChange={slideValue}
-            />
+            <Deferred>
+              <RangeSlider
+                label={label}
+                value={value}
+                range={range}
+                markedRange={markedRange}
+                onChange={slideValue}
+              />
+            </Deferred>
           )}
           <StepButton direction={1} {...buttonProps} />
         </View>

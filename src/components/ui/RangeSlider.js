@@ -53,10 +53,10 @@ const useStyles = createStylesHook((colors) => ({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    height: spacing.xs,
+    height: spacing.xxs,
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: colors.divider,
+    backgroundColor: colors.controlBorder,
   },
   fill: { height: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.primary },
   mark: {

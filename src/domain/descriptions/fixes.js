@@ -27,7 +27,7 @@ function describeStakeChange(design, fix) {
 function describeResize(part, currentMm, nextMm, units) {
   const length = formatLength(nextMm, units);
   const verb = nextMm > currentMm ? 'Widen' : 'Narrow';
-  return { shortLabel: `${length} ${part}`, label: `${verb} the ${part} to ${length}` };
+  return { shortLabel: `${verb} ${part}`, label: `${verb} the ${part} to ${length}` };
 }
 
 function describeChange(design, fix, units) {
@@ -56,7 +56,7 @@ export function describeFix(design, fix, units) {
 
   // Only thinner weavers and fewer rounds change the height, and both reduce it.
   return {
-    shortLabel: fix.weaverSizeId ? `${shortLabel} (lower)` : shortLabel,
+    shortLabel: fix.weaverSizeId ? 'Finer rods' : shortLabel,
     label: `${label} (height becomes ${formatLength(heightMm, units)})`,
   };
 }

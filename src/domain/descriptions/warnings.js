@@ -3,7 +3,7 @@ import { formatLength } from '../length';
 import { calculateSpacingLimits } from '../spacing';
 import { calculateRequiredLengths } from '../stakeLength';
 import { formatCount } from '../text';
-import { calculateMaxTrayHeight } from '../warnings';
+import { calculateMaxTrayHeight, SPACING_WARNINGS } from '../warnings';
 
 const WARNING_TEXTS = {
   buckle: {
@@ -114,7 +114,11 @@ export function describeWarning(warningCode, design, units) {
   return { ...texts, reason: formatReason(design, units) };
 }
 
-/** Returns the { label, tone } of a short badge, such as "Buckle +1". */
+export function findSpacingWarningTitle(warningCodes) {
+  return WARNING_TEXTS[warningCodes.find((code) => SPACING_WARNINGS.includes(code))]?.title;
+}
+
+/** Returns the { label, tone } of a short badge, such as "Buckle, 1 more". */
 export function summarizeWarnings(warningCodes, design, units) {
   if (warningCodes.length === 0) return { label: 'No warnings', tone: 'primary' };
 
@@ -123,6 +127,6 @@ export function summarizeWarnings(warningCodes, design, units) {
     .find(({ tone }) => tone === 'warning');
   if (!severeWarning) return { label: formatCount(warningCodes.length, 'note'), tone: 'info' };
 
-  const suffix = warningCodes.length > 1 ? ` +${warningCodes.length - 1}` : '';
+  const suffix = warningCodes.length > 1 ? `, ${warningCodes.length - 1} more` : '';
   return { label: `${severeWarning.title}${suffix}`, tone: 'warning' };
 }
