@@ -1,14 +1,14 @@
 import { useElementSize } from './useElementSize';
-import { useSearchScroll } from './useSearchScroll';
+import { useSearchList } from './useSearchList';
 
-/** Extends useSearchScroll with the positions of glossary rows, which start below the header. */
+/** Extends useSearchList with the positions of glossary rows, which start below the header. */
 export function useGlossaryScroll() {
-  const { scrollToOffset, ...searchScroll } = useSearchScroll();
+  const { scrollToOffset, ...searchList } = useSearchList();
   const [headerSize, measureHeader] = useElementSize();
   const headerHeight = headerSize?.height ?? 0;
 
   return {
-    ...searchScroll,
+    ...searchList,
     measureHeader,
     getItemLayout: (rows, index) => ({
       index,

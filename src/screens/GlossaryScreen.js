@@ -10,7 +10,6 @@ import {
   hasActiveFilter,
   hasSearchQuery,
 } from '../domain/glossaryFilter';
-import { ensureSearchIndex } from '../domain/glossarySearch';
 import { formatCount } from '../domain/text';
 import { useFavourites } from '../hooks/queries/useFavourites';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -44,11 +43,6 @@ function FilteredGlossary({ navigation }) {
   const isFiltered = hasActiveFilter(filter);
   useAnnouncement(isFiltered ? title : null);
 
-  function startSearch() {
-    scroll.scrollToSearch();
-    ensureSearchIndex();
-  }
-
   return (
     <GlossaryList
       terms={terms}
@@ -61,10 +55,10 @@ function FilteredGlossary({ navigation }) {
         <GlossaryHeader
           filter={filter}
           favourites={favourites}
+          fieldProps={scroll.fieldProps}
           shouldShowParts={!isFiltered}
           onChangeFilter={changeFilter}
           onOpenTerm={openTerm}
-          onFocusSearch={startSearch}
           onSummaryLayout={scroll.measureSummary}
         />
       }

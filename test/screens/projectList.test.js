@@ -169,3 +169,9 @@ it('defers reloading the list until weaving mode is left', async () => {
   await pressButton('Back');
   expect(listSpy).toHaveBeenCalledTimes(1);
 });
+
+it('counts planned projects while none is soaking', async () => {
+  await renderProjectsTab();
+
+  expect(screen.getByRole('group', { name: 'Planned: 2' })).toBeOnTheScreen();
+});

@@ -7,8 +7,9 @@ const NO_LIMIT = -1;
 
 // instr() has no wildcards, so % and _ in a term need no escaping.
 const TERM_CONDITION = `(
-  instr(projects.searchText, ?) OR projects.id IN (
-    SELECT projectId FROM photos WHERE photos.searchText != '' AND instr(photos.searchText, ?)
+  instr(projects.searchText, ?) OR EXISTS (
+    SELECT 1 FROM photos
+    WHERE projectId = projects.id AND photos.searchText != '' AND instr(photos.searchText, ?)
   )
 )`;
 

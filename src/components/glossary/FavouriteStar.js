@@ -1,7 +1,7 @@
 import { IconButton } from '../ui/IconButton';
 
 /** Calls onChange({ termId, isFavourite }) with the new state. */
-export function FavouriteStar({ term, isFavourite, onChange }) {
+export function FavouriteStar({ term, isFavourite, onChange, style }) {
   return (
     <IconButton
       role="checkbox"
@@ -10,6 +10,7 @@ export function FavouriteStar({ term, isFavourite, onChange }) {
       icon={isFavourite ? 'favourite' : 'favouriteOff'}
       color={isFavourite ? 'primary' : 'controlBorder'}
       onPress={() => onChange({ termId: term.id, isFavourite: !isFavourite })}
+      style={style}
     />
   );
 }

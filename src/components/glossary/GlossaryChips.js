@@ -8,7 +8,7 @@ import { ChipGroup } from '../ui/ChipGroup';
 import { ChipRow } from '../ui/ChipRow';
 
 const CATEGORY_OPTIONS = [
-  { id: null, name: 'All' },
+  { id: null, name: 'All parts' },
   ...TERM_CATEGORIES.map(({ id, pluralName }) => ({ id, name: pluralName })),
 ];
 

@@ -6,9 +6,9 @@ import { BasketParts } from '../drawing/BasketParts';
 import { SquaredGrid } from '../drawing/SquaredGrid';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
-import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
 import { GlossaryChips } from './GlossaryChips';
+import { GlossarySearchField } from './GlossarySearchField';
 import { GlossarySummary } from './GlossarySummary';
 
 // In a shorter window, the chips and the keyboard together leave no room for results.
@@ -17,10 +17,10 @@ const MIN_HEIGHT_FOR_CHIPS_WITH_KEYBOARD = 700;
 export function GlossaryHeader({
   filter,
   favourites,
+  fieldProps,
   shouldShowParts,
   onChangeFilter,
   onOpenTerm,
-  onFocusSearch,
   onSummaryLayout,
 }) {
   const { height } = useWindowDimensions();
@@ -32,21 +32,20 @@ export function GlossaryHeader({
     <View style={styles.header}>
       <View onLayout={onSummaryLayout} style={styles.summary}>
         <GlossarySummary favouriteCount={favourites.isSuccess ? favourites.termIds.length : '–'} />
+        {favourites.isError && (
+          <Banner
+            tone="danger"
+            message="Your favourites could not be read."
+            action={{ label: 'Try again', onPress: favourites.refetch }}
+          />
+        )}
       </View>
-      <SearchField
-        label="Search the glossary"
-        value={query}
-        onChangeText={(text) => onChangeFilter({ query: text })}
-        onFocus={onFocusSearch}
+      <GlossarySearchField
+        query={query}
+        onChange={(text) => onChangeFilter({ query: text })}
+        {...fieldProps}
       />
       {shouldShowChips && <GlossaryChips {...chipFilter} onChange={onChangeFilter} />}
-      {favourites.isError && (
-        <Banner
-          tone="danger"
-          message="Your favourites could not be read."
-          action={{ label: 'Try again', onPress: favourites.refetch }}
-        />
-      )}
       {/* Hidden, not unmounted: clearing the search would otherwise rebuild the drawing. */}
       <Card style={[styles.parts, !shouldShowParts && styles.hidden]}>
         <SquaredGrid />
@@ -61,7 +60,7 @@ export function GlossaryHeader({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  summary: { paddingTop: spacing.lg },
+  summary: { gap: spacing.md, paddingTop: spacing.lg },
   parts: { gap: 0, padding: spacing.md, overflow: 'hidden' },
   hidden: { display: 'none' },
 });

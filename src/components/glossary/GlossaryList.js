@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { FlatList, Keyboard, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { buildGlossaryRows } from '../../domain/glossaryRows';
@@ -12,14 +12,9 @@ import { Text } from '../ui/Text';
 import { LetterRow, TermRow, calculateRowHeights } from './GlossaryRows';
 import { LetterIndex } from './LetterIndex';
 
-// In screen heights. Every mounted row can change on a keystroke, so a search mounts fewer.
-const BROWSE_WINDOW_SIZE = 3;
-const SEARCH_WINDOW_SIZE = 1.5;
-const INITIAL_ROW_COUNT = 6;
-
-// Keying terms by index lets a keystroke update the mounted rows instead of replacing them.
-function getRowKey({ letter }, index) {
-  return letter ?? String(index);
+// Keying by termIndex lets a keystroke update the mounted rows instead of replacing them.
+function getRowKey({ letter, termIndex }) {
+  return letter ?? String(termIndex);
 }
 
 function useRowRenderer(favouriteTermIds, onOpenTerm) {
@@ -55,7 +50,7 @@ export function GlossaryList({
   const styles = useStyles();
   const fontScale = useFontScale();
   const renderRow = useRowRenderer(favouriteTermIds, onOpenTerm);
-  const { listRef, measureList, measureHeader, minContentHeight, getItemLayout } = scroll;
+  const { listProps, measureHeader, minContentHeight, getItemLayout } = scroll;
   const rows = useMemo(
     () => buildGlossaryRows(terms, { hasLetters, ...calculateRowHeights(fontScale) }),
     [terms, hasLetters, fontScale],
@@ -65,22 +60,13 @@ export function GlossaryList({
   return (
     <>
       <FlatList
-        ref={listRef}
+        {...listProps}
         data={rows}
         renderItem={renderRow}
-        // Without strictMode, FlatList wraps renderItem anew and re-renders every cell.
-        strictMode
         keyExtractor={getRowKey}
         getItemLayout={getItemLayout}
         // Index 0 is the list header.
         stickyHeaderIndices={letterRows.map((row) => rows.indexOf(row) + 1)}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={hasLetters ? BROWSE_WINDOW_SIZE : SEARCH_WINDOW_SIZE}
-        // Android's default detaches off-screen views, which would blur the search field.
-        removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        onLayout={measureList}
         contentContainerStyle={[
           contentColumnStyle,
           styles.content,

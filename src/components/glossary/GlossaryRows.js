@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { describeTermKind, getFirstSentence } from '../../domain/descriptions/glossary';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing } from '../../styles/metrics';
 import { textPresets } from '../../styles/typography';
 import { Text } from '../ui/Text';
@@ -22,28 +23,16 @@ export function calculateRowHeights(fontScale) {
   };
 }
 
-function PageRow({ height, margin, style, children }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.row, { minHeight: height }, style]}>
-      <View style={styles.margin}>{margin}</View>
-      {children}
-    </View>
-  );
-}
-
 export const LetterRow = memo(function LetterRow({ letter, height }) {
   const styles = useStyles();
   return (
-    <PageRow
-      height={height}
-      style={styles.letterRow}
-      margin={
-        <Text preset="title" role="heading" style={styles.letter}>
+    <View style={[styles.row, styles.letterRow, { minHeight: height }]}>
+      <View style={styles.margin}>
+        <Text preset="title" role="heading">
           {letter}
         </Text>
-      }
-    />
+      </View>
+    </View>
   );
 });
 
@@ -56,11 +45,16 @@ export const TermRow = memo(function TermRow({
 }) {
   const styles = useStyles();
   const kind = describeTermKind(term);
+  // With large text the kind would take the definition's lines.
+  const kindText = useIsLargeText() || kind === term.term ? '' : ` · ${kind}`;
   return (
-    <PageRow
-      height={height}
-      margin={<FavouriteStar term={term} isFavourite={isFavourite} onChange={onSetFavourite} />}
-    >
+    <View style={[styles.row, { minHeight: height }]}>
+      <FavouriteStar
+        term={term}
+        isFavourite={isFavourite}
+        onChange={onSetFavourite}
+        style={styles.margin}
+      />
       <Touchable
         aria-label={`${term.term}, ${kind}`}
         onPress={() => onOpen(term.id)}
@@ -77,12 +71,12 @@ export const TermRow = memo(function TermRow({
             {term.term}
           </Text>
           <Text preset="captionStrong" color="primary" style={styles.line}>
-            {`   ${kind.replace(/ /g, NO_BREAK_SPACE)}\n`}
+            {` ${kindText.replace(/ /g, NO_BREAK_SPACE)}\n`}
           </Text>
           {getFirstSentence(term)}
         </Text>
       </Touchable>
-    </PageRow>
+    </View>
   );
 });
 
@@ -96,13 +90,12 @@ const useStyles = createStylesHook((colors) => ({
   },
   margin: {
     width: sizes.touchTarget + spacing.xs,
-    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
     borderRightWidth: 1,
     borderRightColor: colors.marginLine,
   },
   letterRow: { backgroundColor: colors.neutralSurface },
-  letter: { alignSelf: 'center' },
   term: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
   line: { lineHeight: TERM_LINE_HEIGHT },
 }));

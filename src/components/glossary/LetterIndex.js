@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
-import { radii, spacing } from '../../styles/metrics';
+import { radii } from '../../styles/metrics';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Dialog } from '../ui/Dialog';
@@ -11,6 +11,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const ALPHABET = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+// The widest gap that fits five letters across a window 320 wide.
+const LETTER_GAP = 3;
 
 /** A floating button that opens the alphabet. A letter without a row in letterRows is disabled. */
 export function LetterIndex({ letterRows, onSelectRow, onSelectTop }) {
@@ -65,7 +67,7 @@ export function LetterIndex({ letterRows, onSelectRow, onSelectTop }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xxs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: LETTER_GAP },
   letter: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },
   enabledLetter: { backgroundColor: colors.primarySurface },
 }));

@@ -1,35 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, useCallback } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
 import { describeNextStep } from '../../domain/descriptions/nextStep';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useSearchList } from '../../hooks/useSearchList';
 import { spacing } from '../../styles/metrics';
 import { contentColumnStyle } from '../../styles/sharedStyles';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
+import { ProjectListHeader } from './ProjectListHeader';
+import { ProjectListPlaceholder } from './ProjectListPlaceholder';
 import { ProjectRow } from './ProjectRow';
 
-// Each row draws a basket, so rows are mounted in small batches and only near the viewport.
-const WINDOW_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 3 };
-// In screen heights. A keystroke can replace every mounted row, so a search mounts fewer.
-const WINDOW_SIZES = { browse: 3, search: 1.5 };
+// Each row draws a basket, so a batch is small.
+const ROWS_PER_BATCH = 3;
 
-// Keying by index lets a keystroke update the mounted rows instead of replacing them.
+// Keying by index lets a new filter update the mounted rows instead of replacing them.
 function getRowKey(_project, index) {
   return String(index);
 }
 
-export function ProjectList({
-  projects,
-  isSearching,
-  header,
-  placeholder,
-  listRef,
-  minContentHeight,
-  onLayout,
-  onEndReached,
-}) {
+export const ProjectList = memo(function ProjectList({ projects, isLogEmpty, onEndReached }) {
+  const { listProps, fieldProps, minContentHeight, measureSummary } = useSearchList();
   const navigation = useNavigation();
   const { units } = useSettings();
   const now = useCurrentTime();
@@ -54,35 +47,30 @@ export function ProjectList({
     [now, units, openProject],
   );
 
+  const minHeight = isLogEmpty ? 0 : minContentHeight;
+
   return (
     <FlatList
-      ref={listRef}
+      {...listProps}
       testID="project-list"
       data={projects}
       renderItem={renderRow}
-      keyExtractor={isSearching ? getRowKey : undefined}
-      strictMode
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={placeholder}
-      ItemSeparatorComponent={RowSeparator}
-      onLayout={onLayout}
+      keyExtractor={getRowKey}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      ListHeaderComponent={
+        <ProjectListHeader fieldProps={fieldProps} onSummaryLayout={measureSummary} />
+      }
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={ProjectListPlaceholder}
       onEndReached={onEndReached}
       // In screen heights. By default the next page loads only at the very end of the list.
       onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[contentColumnStyle, styles.content, { minHeight: minContentHeight }]}
-      windowSize={isSearching ? WINDOW_SIZES.search : WINDOW_SIZES.browse}
-      {...WINDOW_PROPS}
+      contentContainerStyle={[contentColumnStyle, styles.content, { minHeight }]}
     />
   );
-}
-
-function RowSeparator() {
-  return <View style={styles.separator} />;
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  separator: { height: spacing.md },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useProjectListState } from '../../context/ProjectListContext';
 import { DEFAULT_DESIGN } from '../../domain/design';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { BasketThumbnail } from '../drawing/BasketThumbnail';
@@ -13,24 +14,21 @@ const PICTURE_DESIGN = { ...DEFAULT_DESIGN, rounds: 22, flareMm: 90, handleId: '
 const PICTURE_SIZES = { regular: 160, compact: 96 };
 
 /** What the project list shows while it has no rows. */
-export function ProjectListPlaceholder({
-  hasFailed,
-  isLogEmpty,
-  isFiltered,
-  onRetry,
-  onClearFilter,
-}) {
+export function ProjectListPlaceholder() {
+  const { hasFailed, isLogEmpty, isFiltered, reloadProjects, clearFilter } = useProjectListState();
   const navigation = useNavigation();
   const pictureSize = PICTURE_SIZES[useIsNarrowWindow() ? 'compact' : 'regular'];
 
-  if (hasFailed) return <ErrorState title="Your baskets could not be read" onRetry={onRetry} />;
+  if (hasFailed) {
+    return <ErrorState title="Your baskets could not be read" onRetry={reloadProjects} />;
+  }
   if (isFiltered) {
     return (
       <EmptyState
-        picture={<IconDisc icon="search" tone="neutral" />}
+        picture={<IconDisc icon="search" />}
         title="No baskets match"
         message="Try another word or another status."
-        action={{ label: 'Show all baskets', variant: 'secondary', onPress: onClearFilter }}
+        action={{ label: 'Show all baskets', onPress: clearFilter }}
       />
     );
   }

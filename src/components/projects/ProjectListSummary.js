@@ -8,7 +8,6 @@ import { BasketThumbnail } from '../drawing/BasketThumbnail';
 import { StatTile } from '../ui/StatTile';
 import { SummaryPanel } from '../ui/SummaryPanel';
 
-const COUNTED_STATUSES = ['soaking', 'inProgress', 'finished'];
 const DECORATION_DESIGN = { ...DEFAULT_DESIGN, structureId: 'slewing', stakes: 25, flareMm: 70 };
 const DECORATION_SIZE = 170;
 
@@ -18,6 +17,11 @@ export const ProjectListSummary = memo(function ProjectListSummary({
   hasTiles,
   onLayout,
 }) {
+  const countedStatuses = [
+    countByStatus?.soaking ? 'soaking' : 'planned',
+    'inProgress',
+    'finished',
+  ];
   return (
     <View onLayout={onLayout} style={styles.container}>
       <SummaryPanel
@@ -26,7 +30,7 @@ export const ProjectListSummary = memo(function ProjectListSummary({
         decoration={<BasketThumbnail design={DECORATION_DESIGN} size={DECORATION_SIZE} />}
       >
         {hasTiles &&
-          COUNTED_STATUSES.map((status) => (
+          countedStatuses.map((status) => (
             <StatTile
               key={status}
               label={getStatusName(status)}

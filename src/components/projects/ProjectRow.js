@@ -37,6 +37,7 @@ export const ProjectRow = memo(function ProjectRow({
       }
       edgeColor={edgeColor}
       onPress={() => onOpen(project.id)}
+      style={styles.card}
     >
       <View style={styles.metadata}>
         <ToneBadge label={statusName} tone={tone} />
@@ -44,22 +45,25 @@ export const ProjectRow = memo(function ProjectRow({
           {diameter}
         </Text>
       </View>
-      <View style={styles.nextStep}>
-        {isOverdue && <Icon name="warning" size={16} color="warning" />}
-        <Text
-          preset={isOverdue ? 'captionStrong' : 'caption'}
-          color={isOverdue ? 'warning' : 'textSecondary'}
-          style={styles.nextStepText}
-        >
+      {isOverdue ? (
+        <View style={styles.overdueStep}>
+          <Icon name="warning" size={16} color="warning" />
+          <Text preset="captionStrong" color="warning" style={styles.overdueText}>
+            {nextStepText}
+          </Text>
+        </View>
+      ) : (
+        <Text preset="caption" color="textSecondary">
           {nextStepText}
         </Text>
-      </View>
+      )}
     </ListCard>
   );
 });
 
 const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md },
   metadata: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  nextStep: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  nextStepText: { flex: 1 },
+  overdueStep: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  overdueText: { flex: 1 },
 });

@@ -10,11 +10,11 @@ export const LIST_CARD_PICTURE_SIZE = 72;
 const EDGE_WIDTH = 5;
 
 /** A list row with a coloured left edge (edgeColor is a palette key), a picture and a title. */
-export function ListCard({ title, label, picture, edgeColor, onPress, children }) {
+export function ListCard({ title, label, picture, edgeColor, onPress, style, children }) {
   const styles = useStyles();
   const { colors } = useAppearance();
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.card}>
+    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.card, style]}>
       <View style={[styles.edge, { backgroundColor: colors[edgeColor] }]} />
       <View style={styles.picture}>{picture}</View>
       <View style={styles.details}>

@@ -1,26 +1,19 @@
-import { startTransition, useOptimistic } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { sizes, spacing } from '../../styles/metrics';
 import { buildControlOutline } from '../../styles/sharedStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
-/** Shows typed text at once. The results render in a transition, which a keystroke interrupts. */
 export function SearchField({ label, value, onChangeText, ...props }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const [text, setText] = useOptimistic(value);
-
-  function changeText(nextText) {
-    startTransition(() => {
-      setText(nextText);
-      onChangeText(nextText);
-    });
-  }
+  const clearText = useStableCallback(() => onChangeText(''));
 
   return (
     <View style={styles.field}>
@@ -28,29 +21,38 @@ export function SearchField({ label, value, onChangeText, ...props }) {
         role="searchbox"
         aria-label={label}
         placeholder={isLargeText ? 'Search' : label}
-        value={text}
-        onChangeText={changeText}
+        value={value}
+        onChangeText={onChangeText}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={[styles.input, text !== '' && styles.clearableInput]}
+        style={[styles.input, value !== '' && styles.clearableInput]}
         {...props}
       />
+      <SearchIcons isClearable={value !== ''} onClear={clearText} />
+    </View>
+  );
+}
+
+const SearchIcons = memo(function SearchIcons({ isClearable, onClear }) {
+  const styles = useStyles();
+  return (
+    <>
       <View style={styles.icon}>
         <Icon name="search" color="textSecondary" />
       </View>
-      {text !== '' && (
+      {isClearable && (
         <IconButton
           icon="close"
           label="Clear search"
           size={20}
-          onPress={() => changeText('')}
+          onPress={onClear}
           style={styles.clearButton}
         />
       )}
-    </View>
+    </>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   field: { justifyContent: 'center' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppearance } from '../../context/AppearanceContext';
@@ -5,7 +6,7 @@ import { tones } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
 import { Text } from './Text';
 
-export function ToneBadge({ label, tone = 'neutral' }) {
+export const ToneBadge = memo(function ToneBadge({ label, tone = 'neutral' }) {
   const { colors } = useAppearance();
   const { foreground, background } = tones[tone];
   return (
@@ -15,7 +16,7 @@ export function ToneBadge({ label, tone = 'neutral' }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -7,15 +7,15 @@ const TERM_GROUPS = Object.fromEntries(
   [...TERM_CATEGORIES, ...TERM_TOPICS].map((group) => [group.id, group]),
 );
 
-/** If topic is set, category is only a grouping and not the type of the term. */
+/** category is only a grouping, and not the type of the term. */
 export function listTermLabels({ topic, category }) {
-  const { name, pluralName } = TERM_GROUPS[category];
-  return topic ? [TERM_GROUPS[topic].name, `Filed under ${pluralName}`] : [name];
+  const categoryLabel = `Filed under ${TERM_GROUPS[category].pluralName}`;
+  return topic ? [TERM_GROUPS[topic].name, categoryLabel] : [categoryLabel];
 }
 
-export function describeTermKind(term) {
-  const [label] = listTermLabels(term);
-  return term.steps ? `${label}, ${formatCount(term.steps.length, 'step')}` : label;
+export function describeTermKind({ topic, category, steps }) {
+  const { name } = TERM_GROUPS[topic ?? category];
+  return steps ? `${name}, ${formatCount(steps.length, 'step')}` : name;
 }
 
 export function getFirstSentence({ definition }) {

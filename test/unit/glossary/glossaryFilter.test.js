@@ -65,10 +65,10 @@ it('inserts a letter row before each new initial and accumulates offsets', () =>
 
   expect(buildGlossaryRows([base, bow, crown], { hasLetters: true, ...ROW_HEIGHTS })).toEqual([
     { letter: 'B', offset: 0, length: 40 },
-    { term: base, offset: 40, length: 70 },
-    { term: bow, offset: 110, length: 70 },
+    { term: base, termIndex: 0, offset: 40, length: 70 },
+    { term: bow, termIndex: 1, offset: 110, length: 70 },
     { letter: 'C', offset: 180, length: 40 },
-    { term: crown, offset: 220, length: 70 },
+    { term: crown, termIndex: 2, offset: 220, length: 70 },
   ]);
 });
 
@@ -76,6 +76,6 @@ it('omits letter rows when hasLetters is false', () => {
   const crown = getTerm('crown');
 
   expect(buildGlossaryRows([crown], { hasLetters: false, ...ROW_HEIGHTS })).toEqual([
-    { term: crown, offset: 0, length: 70 },
+    { term: crown, termIndex: 0, offset: 0, length: 70 },
   ]);
 });
