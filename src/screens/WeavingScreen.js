@@ -3,8 +3,11 @@ import { ProjectLoader } from '../components/projects/ProjectLoader';
 import { KeepAwakeWhileFocused } from '../components/workshop/KeepAwakeWhileFocused';
 import { WeavingStages } from '../components/workshop/WeavingStages';
 import { useWeavingProgress } from '../hooks/queries/useWeavingProgress';
+import { useToastAtTop } from '../hooks/useToastAtTop';
 
 export function WeavingScreen({ route }) {
+  // In its default position, a toast covers the round count.
+  useToastAtTop();
   return (
     <ProjectLoader projectId={route.params.projectId} title="Weaving mode">
       {(project) => (

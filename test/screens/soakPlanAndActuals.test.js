@@ -96,7 +96,7 @@ describe('following a soak', () => {
     await pressButton('Start soaking');
     await pressButton('Soak plan');
 
-    await pressButton('Not in yet: 5 ft rods');
+    await pressButton('Undo soaking: 5 ft rods');
     expect(screen.getByText('Still dry')).toBeOnTheScreen();
 
     await pressButton('Undo');
@@ -213,13 +213,30 @@ it('reports on Project Detail the soaking rods that a design edit made unnecessa
   expect(screen.getByText(/no longer needs the 5 ft buff willow/)).toBeOnTheScreen();
 });
 
-it('does not ask for the rods to be taken out once weaving has begun', async () => {
-  await renderProjectDetail();
-  await pressButton('Start soaking');
-  jest.setSystemTime(new Date(2027, 0, 10, 9, 0));
-  await pressButton('Mark in progress');
+describe('an over-soaked batch', () => {
+  beforeEach(async () => {
+    await renderProjectDetail();
+    await pressButton('Start soaking');
+    jest.setSystemTime(new Date(2027, 0, 10, 9, 0));
+  });
 
-  await pressButton('Soak plan');
+  it('accepts a removedAt in the past', async () => {
+    await pressButton('Soak plan');
 
-  expect(screen.getByText('Weaving has begun')).toBeOnTheScreen();
+    await pressButton('Record when the 5 ft rods went out to mellow');
+    await pickDateTime('date', new Date(2027, 0, 9));
+    await pickDateTime('time', new Date(2027, 0, 9, 12, 30));
+
+    expect(screen.getByText('Use the rods by 00:30 tomorrow')).toBeOnTheScreen();
+  });
+
+  it('is reported as a missing time once weaving has begun', async () => {
+    await pressButton('Mark in progress');
+
+    await pressButton('Soak plan');
+
+    expect(screen.getByText('Weaving has begun')).toBeOnTheScreen();
+    expect(screen.getByText('Time missing')).toBeOnTheScreen();
+    expect(screen.queryByText(/soaked too long/i)).not.toBeOnTheScreen();
+  });
 });

@@ -151,7 +151,7 @@ it('holds the wake lock only while weaving mode has focus', async () => {
   await renderSiding(18);
   expect(activeWakeLockTags.size).toBe(1);
 
-  await pressButton('Show the stroke');
+  await pressButton('Show how');
   expect(activeWakeLockTags.size).toBe(0);
 
   await pressButton('Back');

@@ -72,7 +72,7 @@ function ComparisonTable({ rows }) {
   return (
     <View>
       <View aria-hidden style={styles.headings}>
-        <View style={styles.labelCell} />
+        <View style={styles.cell} />
         {['Planned', 'Actual'].map((heading) => (
           <Text key={heading} preset="overline" color="textSecondary" style={styles.valueCell}>
             {heading}
@@ -87,20 +87,20 @@ function ComparisonTable({ rows }) {
           aria-label={Object.values(toValueItem(row)).filter(Boolean).join(', ')}
           style={styles.row}
         >
-          <View style={styles.cells}>
-            <Text style={styles.labelCell}>{row.label}</Text>
-            <Text color="textSecondary" style={styles.valueCell}>
-              {row.planned ?? MISSING_VALUE}
-            </Text>
-            <Text preset="bodyStrong" style={styles.valueCell}>
+          <Text style={styles.cell}>{row.label}</Text>
+          <Text color="textSecondary" style={styles.valueCell}>
+            {row.planned}
+          </Text>
+          <View style={styles.cell}>
+            <Text preset="bodyStrong" style={styles.rightAligned}>
               {row.actual ?? MISSING_VALUE}
             </Text>
+            {row.difference ? (
+              <Text preset="caption" color="textSecondary" style={styles.rightAligned}>
+                {row.difference}
+              </Text>
+            ) : null}
           </View>
-          {row.difference ? (
-            <Text preset="caption" color="textSecondary" style={styles.difference}>
-              {row.difference}
-            </Text>
-          ) : null}
         </View>
       ))}
     </View>
@@ -109,9 +109,8 @@ function ComparisonTable({ rows }) {
 
 const useStyles = createStylesHook((colors) => ({
   headings: { flexDirection: 'row', gap: spacing.xs, paddingBottom: spacing.xs },
-  row: buildTableRow(colors),
-  cells: { flexDirection: 'row', gap: spacing.xs },
-  labelCell: { flex: 1 },
+  row: { ...buildTableRow(colors), flexDirection: 'row', gap: spacing.xs },
+  cell: { flex: 1 },
   valueCell: { flex: 1, textAlign: 'right' },
-  difference: { textAlign: 'right' },
+  rightAligned: { textAlign: 'right' },
 }));

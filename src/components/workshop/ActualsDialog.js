@@ -4,6 +4,7 @@ import { NUMBER_FORMATS } from '../../config/numberFormats';
 import { useSettings } from '../../context/SettingsContext';
 import { validateActual } from '../../domain/actuals';
 import { useProjectMutation } from '../../hooks/queries/useProjectMutation';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { saveActuals } from '../../services/workshopService';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { TextField } from '../ui/TextField';
@@ -30,6 +31,7 @@ function readField({ name, format }, editedText, storedValue = null) {
 
 export function ActualsDialog({ project, onClose }) {
   const { units } = useSettings();
+  const isNarrowWindow = useIsNarrowWindow();
   const [editedTexts, setEditedTexts] = useState({});
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const mutation = useProjectMutation(
@@ -50,7 +52,7 @@ export function ActualsDialog({ project, onClose }) {
 
   return (
     <ConfirmDialog
-      icon="measure"
+      icon={isNarrowWindow ? null : 'measure'}
       title="How did it come out?"
       message="Measure the siding alone, between the upsett and the top wale. Leave out anything you do not know."
       confirmLabel="Save"

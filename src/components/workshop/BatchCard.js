@@ -21,16 +21,8 @@ const START_SOAK = {
 };
 const RESTART_SOAK = { ...START_SOAK, label: 'Soak again' };
 const END_SOAK = { label: 'Out to mellow now', getChanges: () => ({ removedAt: new Date() }) };
-const UNDO_START_SOAK = {
-  label: 'Not in yet',
-  variant: 'plain',
-  getChanges: () => ({ soakedAt: null }),
-};
-const UNDO_END_SOAK = {
-  label: 'Not out yet',
-  variant: 'plain',
-  getChanges: () => ({ removedAt: null }),
-};
+const UNDO_START_SOAK = { label: 'Undo soaking', getChanges: () => ({ soakedAt: null }) };
+const UNDO_END_SOAK = { label: 'Undo mellowing', getChanges: () => ({ removedAt: null }) };
 
 function toPrimaryAction(action) {
   return { ...action, variant: 'primary' };
@@ -55,8 +47,17 @@ const PHASES = {
   expired: { label: 'Waited too long', tone: 'warning', actions: [UNDO_END_SOAK, RESTART_SOAK] },
 };
 
-export function BatchCard({ batch, rodCount, now, onChange, onEdit }) {
-  const { label, tone, actions } = PHASES[batch.phase];
+// During weaving, a missing time does not imply that the rods are dry or still in the water.
+const MISSING_TIME_BADGE = { label: 'Time missing', tone: 'neutral' };
+const WEAVING_PHASES = {
+  ...PHASES,
+  scheduled: { ...MISSING_TIME_BADGE, actions: [START_SOAK] },
+  due: { ...MISSING_TIME_BADGE, actions: [START_SOAK] },
+  overSoaked: { ...MISSING_TIME_BADGE, actions: [UNDO_START_SOAK, END_SOAK] },
+};
+
+export function BatchCard({ batch, rodCount, isWeaving, now, onChange, onEdit }) {
+  const { label, tone, actions } = (isWeaving ? WEAVING_PHASES : PHASES)[batch.phase];
   const sizeLabel = getRodSize(batch.sizeId).label;
   const soakTime = formatSoakRange(batch.soakHourRange);
 

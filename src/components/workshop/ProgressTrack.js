@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { radii } from '../../styles/metrics';
 
-const TRACK_HEIGHT = 6;
-const MIN_CURRENT_FRACTION = 0.12;
+const LINE_HEIGHT = 2;
+const FILL_HEIGHT = 6;
+const MIN_CURRENT_FRACTION = 0.2;
 
 /** Decorative: the text beside it states the progress. */
 export function ProgressTrack({ fraction, isCurrent }) {
@@ -12,12 +13,20 @@ export function ProgressTrack({ fraction, isCurrent }) {
   const visibleFraction = isCurrent ? Math.max(fraction, MIN_CURRENT_FRACTION) : fraction;
   return (
     <View style={styles.track}>
+      <View style={styles.line} />
       <View style={[styles.fill, { width: `${visibleFraction * 100}%` }]} />
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  track: { borderRadius: radii.pill, backgroundColor: colors.divider, overflow: 'hidden' },
-  fill: { height: TRACK_HEIGHT, backgroundColor: colors.primary },
+  track: { justifyContent: 'center' },
+  line: {
+    position: 'absolute',
+    width: '100%',
+    height: LINE_HEIGHT,
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlBorder,
+  },
+  fill: { height: FILL_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.primary },
 }));

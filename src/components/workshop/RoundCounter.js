@@ -10,7 +10,6 @@ import {
 } from '../../domain/descriptions/weaving';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../styles/metrics';
-import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { PanelText, useIsPanelCompact, WeavingPanel } from './WeavingPanel';
 
@@ -22,6 +21,7 @@ export function RoundCounter({ design, stage, nextStageId, onChangeCount, onSele
   const isCompact = useIsPanelCompact();
   const { roundCount, plannedRoundCount } = stage;
   const countLabel = `Rounds woven: ${roundCount} of ${plannedRoundCount}`;
+  const hasReachedPlan = roundCount >= plannedRoundCount;
   useAnnouncement(countLabel);
 
   return (
@@ -32,15 +32,18 @@ export function RoundCounter({ design, stage, nextStageId, onChangeCount, onSele
         label: 'Take off a round',
         onPress: () => onChangeCount(stage, -1),
       }}
+      isActionFilled={!hasReachedPlan}
     >
       <View style={[styles.header, !isCompact && styles.centeredHeader]}>
         <View accessible role="group" aria-label={countLabel} style={styles.count}>
-          <PanelText preset="overline">{describeCounterState(stage)}</PanelText>
-          <View style={styles.figures}>
+          <PanelText preset="overline" isCentered={!isCompact}>
+            {describeCounterState(stage)}
+          </PanelText>
+          <View style={[styles.figures, !isCompact && styles.centeredFigures]}>
             <PanelText
               preset="display"
               color="onPanel"
-              allowFontScaling={false}
+              allowFontScaling={isCompact}
               style={isCompact ? styles.compactFigure : styles.figure}
             >
               {roundCount}
@@ -50,26 +53,30 @@ export function RoundCounter({ design, stage, nextStageId, onChangeCount, onSele
         </View>
         <NextStageButton
           stageId={nextStageId}
-          isHighlighted={roundCount >= plannedRoundCount}
+          isHighlighted={hasReachedPlan}
           onPress={() => onSelectStage(nextStageId)}
         />
       </View>
-      <PanelText preset="caption">{describeWovenHeight(design, stage, units)}</PanelText>
+      <PanelText preset="caption" isCentered={!isCompact}>
+        {describeWovenHeight(design, stage, units)}
+      </PanelText>
     </WeavingPanel>
   );
 }
 
 function NextStageButton({ stageId, isHighlighted, onPress }) {
   const styles = useStyles();
-  const color = isHighlighted ? 'onPanelAccent' : 'onPanelSecondary';
+  const color = isHighlighted ? 'onPanelAccent' : 'onPanel';
   return (
     <Touchable
       aria-label={`Next stage: ${STAGE_NAMES[stageId].toLowerCase()}`}
       onPress={onPress}
       style={[styles.nextButton, isHighlighted && styles.highlightedButton]}
     >
-      <Icon name="forward" size={26} color={color} />
       <PanelText preset="footnote" color={color}>
+        Next
+      </PanelText>
+      <PanelText preset="label" color={color}>
         {SHORT_STAGE_NAMES[stageId]}
       </PanelText>
     </Touchable>
@@ -84,20 +91,21 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'center',
     columnGap: spacing.xs,
   },
+  centeredFigures: { justifyContent: 'center' },
   figure: { fontSize: 68, lineHeight: 74 },
   compactFigure: { fontSize: 44, lineHeight: 50 },
   plannedFigure: { fontSize: 20, lineHeight: 28 },
   nextButton: {
     minWidth: NEXT_BUTTON_SIZE,
     minHeight: NEXT_BUTTON_SIZE,
+    paddingHorizontal: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.panelBorder,
   },
-  highlightedButton: { backgroundColor: colors.onPanel },
+  highlightedButton: { borderColor: colors.panelAccent, backgroundColor: colors.panelAccent },
 }));

@@ -1,7 +1,7 @@
 import { getMaterial } from '../../content/library';
 import { describeDuration } from '../../domain/descriptions/quantities';
 import { describeSoakSummary } from '../../domain/descriptions/soak';
-import { buildSoakState } from '../../domain/soakState';
+import { buildSoakState, isBatchOverdue } from '../../domain/soakState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { TermLinks } from '../glossary/TermLinks';
 import { Card } from '../ui/Card';
@@ -28,31 +28,39 @@ export function SoakPlan({
   // WeaveTimeCard reports a conflict beside its remedy, so the panel does not repeat it.
   const summaryState = state.conflict ? { ...state, weaveAt: null, conflict: null } : state;
   const { text, advice } = describeSoakSummary(summaryState, now);
+  const shouldListBatchesFirst =
+    state.isWeaving ||
+    state.batches.some((batch) => batch.phase === 'testing' || isBatchOverdue(batch));
+  const weaveTimeCard = (
+    <WeaveTimeCard
+      state={state}
+      now={now}
+      onPick={(mode) => onPickWeaveTime({ ...state, mode })}
+      onChange={onChangeWeaveTime}
+    />
+  );
 
   return (
     <>
       <SummaryPanel overline={material.name} title={text} subtitle={advice}>
         <StatTile label="Rods" value={totalRodCount} />
         <StatTile label="Mellow" {...describeDuration(material.mellowHours)} />
-        <StatTile label="Then keep" {...describeDuration(material.shelfLifeHours)} />
+        <StatTile label="Use within" {...describeDuration(material.shelfLifeHours)} />
       </SummaryPanel>
       <UnusedBatchBanners project={project} batches={state.batches} />
-      <WeaveTimeCard
-        state={state}
-        now={now}
-        onPick={(mode) => onPickWeaveTime({ ...state, mode })}
-        onChange={onChangeWeaveTime}
-      />
+      {!shouldListBatchesFirst && weaveTimeCard}
       {state.batches.map((batch) => (
         <BatchCard
           key={batch.sizeId}
           batch={batch}
           rodCount={sizeTotals.find(({ sizeId }) => sizeId === batch.sizeId).rodCount}
+          isWeaving={state.isWeaving}
           now={now}
           onChange={onChangeBatch}
           onEdit={onEditBatch}
         />
       ))}
+      {shouldListBatchesFirst && weaveTimeCard}
       <Card title="Trust the bend test">
         <Text color="textSecondary">
           These times are a guide: cold water and old stock take longer. Withy sends no reminders,

@@ -10,16 +10,15 @@ import { Text } from '../ui/Text';
 const MARKER_SIZE = 28;
 const LINE_WIDTH = 2;
 
-/** steps are from listBatchSteps. A recorded step is ticked, and its time can be edited. */
+/** steps are from listBatchSteps. A recorded step is ticked, and one with a field can be edited. */
 export function SoakTimeline({ steps, sizeLabel, now, onEdit }) {
   const styles = useStyles();
-  const currentIndex = steps.findIndex(({ recordedField }) => !recordedField);
+  const currentIndex = steps.findIndex(({ isRecorded }) => !isRecorded);
   return (
     <View>
-      {steps.map(({ title, at, detail, recordedField }, index) => {
-        const isRecorded = Boolean(recordedField);
+      {steps.map(({ title, at, detail, field, isRecorded }, index) => {
         const isLast = index === steps.length - 1;
-        const time = `${formatShortDay(at, now)}, ${formatClockTime(at)}`;
+        const time = at ? `${formatShortDay(at, now)}, ${formatClockTime(at)}` : 'Not recorded';
         return (
           <View key={title} style={styles.step}>
             <View aria-hidden style={styles.axis}>
@@ -48,12 +47,12 @@ export function SoakTimeline({ steps, sizeLabel, now, onEdit }) {
                 </Text>
               ) : null}
             </View>
-            {isRecorded && (
+            {field && (
               <IconButton
                 icon="edit"
                 color="primary"
-                label={`Change when the ${sizeLabel} rods went ${title.toLowerCase()}`}
-                onPress={() => onEdit(recordedField)}
+                label={`${isRecorded ? 'Change' : 'Record'} when the ${sizeLabel} rods went ${title.toLowerCase()}`}
+                onPress={() => onEdit(field)}
                 style={styles.editButton}
               />
             )}

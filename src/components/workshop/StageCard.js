@@ -9,16 +9,11 @@ import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
 
-const STROKE_STAGE_IDS = ['upsett', 'siding', 'topWale'];
-
 export const StageCard = memo(function StageCard({ project, stageId }) {
   const openTerm = useOpenTerm();
   const { units } = useSettings();
   const { title, instruction, termId, rods } = describeStage(project, stageId, units);
-  const action = {
-    label: STROKE_STAGE_IDS.includes(stageId) ? 'Show the stroke' : 'Show how',
-    onPress: () => openTerm(termId),
-  };
+  const action = { label: 'Show how', onPress: () => openTerm(termId) };
 
   return (
     <Card title={title} action={action} style={styles.card}>

@@ -50,8 +50,8 @@ function StartPanel({ project, stageId }) {
   const { mutate } = useProjectMutation((adapters) => startWeaving(adapters, project.id, stageId));
   return (
     <ActionPanel
-      overline="Looking ahead"
-      message="Starting marks it as in progress."
+      overline="Not started"
+      message="Look through the stages, or begin."
       icon="basket"
       label={stageId === 'base' ? 'Start weaving' : 'Start from here'}
       onPress={mutate}

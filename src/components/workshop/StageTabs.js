@@ -4,7 +4,9 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SHORT_STAGE_NAMES, STAGE_NAMES } from '../../domain/descriptions/weaving';
 import { listStageFractions } from '../../domain/weavingProgress';
 import { useElementSize } from '../../hooks/useElementSize';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/metrics';
+import { fontFamilies } from '../../styles/typography';
 import { LimitedFontScale } from '../ui/LimitedFontScale';
 import { TabList } from '../ui/TabList';
 import { Text } from '../ui/Text';
@@ -12,7 +14,7 @@ import { Touchable } from '../ui/Touchable';
 import { ProgressTrack } from './ProgressTrack';
 
 /** Where their touch targets do not fit, the tabs scroll and keep the current stage in view. */
-export function StageTabs({ stages, currentIndex, onSelect }) {
+export function StageTabs({ stages, currentIndex, isFinished, onSelect }) {
   const scrollRef = useRef(null);
   const [contentSize, measureContent] = useElementSize();
   const overflowWidth = Math.max(0, (contentSize?.width ?? 0) - useWindowDimensions().width);
@@ -37,7 +39,7 @@ export function StageTabs({ stages, currentIndex, onSelect }) {
           <StageTab
             key={id}
             stageId={id}
-            fraction={fractions[index]}
+            fraction={isFinished ? 1 : fractions[index]}
             isCurrent={index === currentIndex}
             onSelect={onSelect}
           />
@@ -48,20 +50,25 @@ export function StageTabs({ stages, currentIndex, onSelect }) {
 }
 
 const StageTab = memo(function StageTab({ stageId, fraction, isCurrent, onSelect }) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="tab"
       aria-label={STAGE_NAMES[stageId]}
       aria-selected={isCurrent}
       onPress={() => onSelect(stageId)}
-      style={styles.tab}
+      style={[
+        styles.tab,
+        stageId === 'base' && styles.firstTab,
+        stageId === 'finish' && styles.lastTab,
+      ]}
     >
       <ProgressTrack fraction={fraction} isCurrent={isCurrent} />
       <LimitedFontScale>
         <Text
-          preset={isCurrent ? 'captionStrong' : 'caption'}
+          preset="footnote"
           color={isCurrent ? 'textPrimary' : 'textSecondary'}
-          style={styles.label}
+          style={[isCurrent && styles.currentLabel, isLargeText && styles.largeLabel]}
           isCentered
         >
           {SHORT_STAGE_NAMES[stageId]}
@@ -74,7 +81,11 @@ const StageTab = memo(function StageTab({ stageId, fraction, isCurrent, onSelect
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1 },
-  tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.lg - spacing.xxs },
-  label: { paddingHorizontal: spacing.xxs },
+  tabs: { flexGrow: 1, flexDirection: 'row' },
   tab: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingHorizontal: spacing.xxs },
+  // The screen margins are part of the outer touch targets, so that eight tabs fit a width of 390.
+  firstTab: { paddingLeft: spacing.lg },
+  lastTab: { paddingRight: spacing.lg },
+  currentLabel: { fontFamily: fontFamilies.bodyStrong },
+  largeLabel: { paddingHorizontal: spacing.sm },
 });

@@ -27,7 +27,7 @@ export function WeaveTimeCard({ state, now, onPick, onChange }) {
   const conflictText = conflict && describeSoakConflict(state, now);
   return (
     <Card
-      title="You want to weave on"
+      title="Weaving day"
       action={{
         label: 'Clear',
         'aria-label': 'Clear the weaving day',

@@ -21,9 +21,10 @@ export function PanelText({ color = 'onPanelSecondary', ...props }) {
 }
 
 /** The dark panel of weaving mode. Each action is { icon, label, onPress }; action is the large one. */
-export function WeavingPanel({ action, secondaryAction, children }) {
+export function WeavingPanel({ action, secondaryAction, isActionFilled = true, children }) {
   const styles = useStyles();
   const isCompact = useIsPanelCompact();
+  const actionColor = isActionFilled ? 'onPanelAccent' : 'onPanel';
   return (
     <View style={[styles.panel, isCompact && styles.compactPanel]}>
       <View>{children}</View>
@@ -40,10 +41,10 @@ export function WeavingPanel({ action, secondaryAction, children }) {
         <Touchable
           aria-label={action.label}
           onPress={() => action.onPress()}
-          style={[styles.button, styles.primaryButton]}
+          style={[styles.button, styles.primaryButton, isActionFilled && styles.filledButton]}
         >
-          <Icon name={action.icon} size={30} color="onPanelAccent" />
-          <PanelText preset="title" color="onPanelAccent" style={styles.label}>
+          <Icon name={action.icon} size={30} color={actionColor} />
+          <PanelText preset="title" color={actionColor} style={styles.label}>
             {action.label}
           </PanelText>
         </Touchable>
@@ -75,8 +76,11 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.panelBorder,
   },
-  primaryButton: { flex: 1, backgroundColor: colors.panelAccent },
-  secondaryButton: { width: '22%', borderWidth: 1, borderColor: colors.panelBorder },
+  primaryButton: { flex: 1 },
+  secondaryButton: { width: '22%' },
+  filledButton: { borderColor: colors.panelAccent, backgroundColor: colors.panelAccent },
   label: { flexShrink: 1 },
 }));

@@ -33,8 +33,15 @@ export const WeavingStages = memo(function WeavingStages({
 
   return (
     <WeavingLayout
-      header={<ScreenHeader title={project.name} />}
-      tabs={<StageTabs stages={stages} currentIndex={currentIndex} onSelect={showStage} />}
+      header={<ScreenHeader title={project.name} titleLineCount={1} />}
+      tabs={
+        <StageTabs
+          stages={stages}
+          currentIndex={currentIndex}
+          isFinished={project.status === 'finished'}
+          onSelect={showStage}
+        />
+      }
       controls={
         <StageControls
           project={project}

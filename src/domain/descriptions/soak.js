@@ -97,10 +97,17 @@ export function describeUnusedBatch({ materialId, sizeId }) {
   return `The design has changed: it no longer needs the ${getRodSize(sizeId).label} ${materialName} that is in the water.`;
 }
 
-/** The timeline of one batch. recordedField names the stored instant that a completed step shows. */
+/**
+ * The timeline of one batch, as { title, at, detail, field, isRecorded }. field names the stored
+ * instant that the step can edit. at is null for an overdue step, whose time is unknown.
+ */
 export function listBatchSteps(batch, now) {
   const { record, soakAt, bendTestAt, mellowAt, usableAt, useByAt, soakHourRange } = batch;
-  const soakStep = { title: 'Into the water', at: soakAt, recordedField: record && 'soakedAt' };
+  const soakStep = {
+    title: 'Into the water',
+    at: soakAt,
+    ...(record && { field: 'soakedAt', isRecorded: true }),
+  };
   const mellowStep = {
     title: 'Out to mellow',
     at: mellowAt,
@@ -109,7 +116,11 @@ export function listBatchSteps(batch, now) {
   const useByStep = { title: 'Use by', at: useByAt };
 
   if (record?.removedAt) {
-    return [soakStep, { ...mellowStep, recordedField: 'removedAt' }, useByStep];
+    return [soakStep, { ...mellowStep, field: 'removedAt', isRecorded: true }, useByStep];
+  }
+  if (batch.phase === 'overSoaked') {
+    const detail = `They were due out at ${formatRelativeTime(mellowAt, now)}.`;
+    return [soakStep, { ...mellowStep, at: null, detail, field: 'removedAt' }];
   }
   if (soakHourRange.min === soakHourRange.max) {
     return [soakStep, { ...mellowStep, title: 'Test; if supple, take out to mellow' }, useByStep];

@@ -116,6 +116,8 @@ const STAGE_DESCRIBERS = {
   }),
 };
 
+const ROD_NOUNS = { baseSticks: 'base stick', baseWeavers: 'base weaver' };
+
 function listStageRods({ cuttingList }, stageId, units) {
   if (stageId === 'border') {
     return [{ quantity: 'No new rods', detail: 'The stakes make the border' }];
@@ -125,7 +127,7 @@ function listStageRods({ cuttingList }, stageId, units) {
   return cuttingList.rows
     .filter(({ stage }) => rowStages.includes(stage))
     .map((row) => ({
-      quantity: `${row.rodCount} × ${getRodSize(row.sizeId).label}`,
+      quantity: `${formatCount(row.rodCount, ROD_NOUNS[row.stage] ?? 'rod')}, ${getRodSize(row.sizeId).label}`,
       detail: describeCuttingRow(row, units).detail,
     }));
 }
@@ -149,7 +151,7 @@ export function describeStagePosition(stages, index) {
 export function describeFollowingStage(stages, index) {
   const followingStage = stages[index + 1];
   return followingStage
-    ? `Then the ${STAGE_NAMES[followingStage.id].toLowerCase()}.`
+    ? `Next: the ${STAGE_NAMES[followingStage.id].toLowerCase()}.`
     : 'Only the ends are left to trim.';
 }
 

@@ -134,6 +134,16 @@ it.each([
   expect(listBatchSteps(batch, NOW).map(({ title }) => title)).toEqual(expectedTitles);
 });
 
+it('ends the timeline of an over-soaked batch at the unrecorded removal', () => {
+  const now = new Date('2027-01-19T10:00Z');
+  const [batch] = buildSoakState(buildSoakingProject(), now).batches;
+
+  expect(listBatchSteps(batch, now)).toMatchObject([
+    { title: 'Into the water', isRecorded: true },
+    { title: 'Out to mellow', at: null, field: 'removedAt' },
+  ]);
+});
+
 describe('applyStatusChange', () => {
   it('records sizes with similar soak times together without a plan', () => {
     const project = buildProject({ ...TWO_SIZES, materialId: 'buff-willow' });

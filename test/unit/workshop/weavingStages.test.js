@@ -39,8 +39,8 @@ it('keeps the fraction of a later stage when an earlier one is revisited', () =>
 
 it('lists the sticks and weavers of the base', () => {
   expect(describeStage(buildProject(), 'base', 'mm').rods).toEqual([
-    { quantity: '6 × 5 ft', detail: expect.stringContaining('325 mm') },
-    { quantity: '14 × 5 ft', detail: 'Thinnest rods, for pairing' },
+    { quantity: '6 base sticks, 5 ft', detail: expect.stringContaining('325 mm') },
+    { quantity: '14 base weavers, 5 ft', detail: 'Thinnest rods, for pairing' },
   ]);
 });
 
