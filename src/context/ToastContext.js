@@ -3,6 +3,7 @@ import { createContext, use, useCallback } from 'react';
 import { describeWriteError } from '../domain/descriptions/writeError';
 
 export const ToastContext = createContext(null);
+export const ToastPositionContext = createContext(null);
 
 /** Returns showToast({ message, tone?, action?: { label, onPress } }). */
 export function useShowToast() {

@@ -7,6 +7,12 @@ import {
   saveBenchAsProject,
   test,
 } from './fixtures';
+import { openScene } from './scenes/openScene';
+import { WORKSHOP_SCENES } from './scenes/workshopScenes';
+
+function findScene(sceneName) {
+  return WORKSHOP_SCENES.find(({ name }) => name === sceneName);
+}
 
 async function planAndSoak(page) {
   await getButton(page, 'Soak plan').click();
@@ -72,6 +78,25 @@ test('takes a project from plan to finish and shows its measurement on the Bench
   await expect(
     page.getByText('Your last one came out 8% shorter: expect about 243 mm'),
   ).toBeVisible();
+});
+
+test('shows all eight stage names in full at 390 × 844', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openScene(page, findScene('weaving-handle'));
+
+  const tabs = page.getByRole('tablist', { name: 'Stages' }).getByRole('tab');
+  await expect(tabs).toHaveCount(8);
+  await expect(tabs.getByText('Base')).toBeInViewport({ ratio: 1 });
+  await expect(tabs.getByText('Finish')).toBeInViewport({ ratio: 1 });
+});
+
+test('shows a write error above the round count', async ({ page }) => {
+  await openScene(page, findScene('weaving-write-error'));
+
+  const toastBox = await page.getByText(/^Not enough space/).boundingBox();
+  const countBox = await page.getByLabel('Rounds woven: 18 of 32').boundingBox();
+
+  expect(toastBox.y + toastBox.height).toBeLessThan(countBox.y);
 });
 
 test('keeps the counter in the viewport at 320 × 568', async ({ page }) => {

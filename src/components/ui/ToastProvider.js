@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
-import { ToastContext } from '../../context/ToastContext';
+import { ToastContext, ToastPositionContext } from '../../context/ToastContext';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { tones } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/metrics';
@@ -17,6 +17,7 @@ const BOTTOM_OFFSET = 148;
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [isAtTop, setIsAtTop] = useState(false);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -27,20 +28,21 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast ? <Toast {...toast} onDismiss={() => setToast(null)} /> : null}
+      <ToastPositionContext value={setIsAtTop}>{children}</ToastPositionContext>
+      {toast ? <Toast {...toast} isAtTop={isAtTop} onDismiss={() => setToast(null)} /> : null}
     </ToastContext>
   );
 }
 
-function Toast({ message, tone = 'primary', action, onDismiss }) {
+function Toast({ message, tone = 'primary', action, isAtTop, onDismiss }) {
   const styles = useStyles();
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const { foreground, background } = tones[tone];
-  const position = useIsKeyboardVisible()
-    ? { top: insets.top + spacing.xs }
-    : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const position =
+    useIsKeyboardVisible() || isAtTop
+      ? { top: insets.top + spacing.xs }
+      : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   function runAction() {
     onDismiss();

@@ -1,16 +1,17 @@
 import { STAGE_IDS } from '../../../src/domain/weavingProgress';
 import { buildWeavingProgress } from '../../helpers/buildProject';
-import { buildProjectRecords, getInstant, LONGEST_PROJECT } from './records';
-import { fillField, OPEN_PROJECT_STEPS, pressButton } from './steps';
+import { buildProjectRecords, DISK_FULL_STUB, getInstant, LONGEST_PROJECT } from './records';
+import { fillField, OPEN_PROJECT_STEPS, pressButton, stubAdapters } from './steps';
 
 const SOAK_STEPS = [...OPEN_PROJECT_STEPS, pressButton('Soak plan')];
+const EDIT_SOAK_STEPS = [...SOAK_STEPS, pressButton(/went into the water$/)];
 const WEAVING_STEPS = [...OPEN_PROJECT_STEPS, pressButton('Continue weaving')];
 const TWO_SIZE_DESIGN = { materialId: 'black-maul', weaverSizeId: '4ft' };
 const FINISHED_FIELDS = { status: 'finished', finishedAt: '2027-01-03' };
 
-function buildSoakingRecords(times) {
+function buildSoakingRecords(times, status = 'soaking') {
   const batch = { materialId: 'buff-willow', sizeId: '5ft', removedAt: null, ...times };
-  return buildProjectRecords({ status: 'soaking', soak: { weaveAt: null, batches: [batch] } });
+  return buildProjectRecords({ status, soak: { weaveAt: null, batches: [batch] } });
 }
 
 function buildPlanRecords(weaveAt) {
@@ -51,7 +52,7 @@ export const WORKSHOP_SCENES = [
     name: 'soak-mellowing',
     records: buildSoakingRecords({ soakedAt: getInstant(-3), removedAt: getInstant(-1) }),
     steps: SOAK_STEPS,
-    expectedText: 'Not out yet',
+    expectedText: 'Undo mellowing',
   },
   {
     name: 'soak-overdue',
@@ -67,10 +68,40 @@ export const WORKSHOP_SCENES = [
     expectedText: 'Soak plan',
   },
   {
+    name: 'soak-in-progress',
+    records: buildSoakingRecords({ soakedAt: getInstant(-20) }, 'inProgress'),
+    steps: SOAK_STEPS,
+    expectedText: 'Weaving has begun',
+  },
+  {
+    name: 'soak-weaving-day-dialog',
+    records: buildProjectRecords(),
+    steps: [...SOAK_STEPS, pressButton('Choose a day')],
+    expectedText: 'Which day will you weave?',
+  },
+  {
+    name: 'soak-weaving-time-dialog',
+    records: buildPlanRecords(getInstant(240)),
+    steps: [...SOAK_STEPS, pressButton(/^Weaving time/)],
+    expectedText: 'What time will you start?',
+  },
+  {
+    name: 'soak-batch-day-dialog',
+    records: OVERDUE_RECORDS,
+    steps: EDIT_SOAK_STEPS,
+    expectedText: 'Which day did they go in?',
+  },
+  {
+    name: 'soak-batch-time-dialog',
+    records: OVERDUE_RECORDS,
+    steps: [...EDIT_SOAK_STEPS, pressButton('Set')],
+    expectedText: 'What time did they go in?',
+  },
+  {
     name: 'weaving-not-started',
     records: buildProjectRecords(),
     steps: [...OPEN_PROJECT_STEPS, pressButton('Weaving mode')],
-    expectedText: 'Looking ahead',
+    expectedText: 'Look through the stages',
   },
   ...STAGE_IDS.map((stageId) => ({
     name: `weaving-${stageId}`,
@@ -86,6 +117,16 @@ export const WORKSHOP_SCENES = [
     },
     steps: WEAVING_STEPS,
     expectedText: 'Round done',
+  },
+  {
+    name: 'weaving-write-error',
+    records: buildWeavingRecords('siding'),
+    steps: [
+      ...WEAVING_STEPS,
+      stubAdapters({ 'storage.runTransaction': DISK_FULL_STUB }),
+      pressButton('Round done'),
+    ],
+    expectedText: 'Not enough space',
   },
   {
     name: 'weaving-finished',

@@ -1,0 +1,15 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { use, useCallback } from 'react';
+
+import { ToastPositionContext } from '../context/ToastContext';
+
+/** Shows toasts at the top of the window while the calling screen has focus. */
+export function useToastAtTop() {
+  const setIsAtTop = use(ToastPositionContext);
+  useFocusEffect(
+    useCallback(() => {
+      setIsAtTop(true);
+      return () => setIsAtTop(false);
+    }, [setIsAtTop]),
+  );
+}
