@@ -25,7 +25,7 @@ export function CuttingRow({ row, digitCount, isSizeVisible, units }) {
       accessibilityHint="Opens its glossary term"
       onPress={() => openTerm(termId)}
     >
-      <RuledRow number={row.rodCount} digitCount={digitCount}>
+      <RuledRow number={row.rodCount} digitCount={digitCount} isNumberAtTop={isLargeText}>
         <View style={styles.content}>
           <View style={styles.texts}>
             <View style={styles.heading}>

@@ -33,11 +33,19 @@ export function RodSizeTable({ material, units }) {
     columns.map(({ title, formatCell }) => `${title} ${formatCell(size)}`).join('. ');
 
   if (isLargeText) {
-    return (
-      <ValueList
-        items={ROD_SIZES.map((size) => ({ label: size.label, note: describeSize(size) }))}
-      />
-    );
+    return ROD_SIZES.map((size) => (
+      <View key={size.id}>
+        <Text preset="heading" role="heading">
+          {size.label}
+        </Text>
+        <ValueList
+          items={columns.map(({ title, formatCell }) => ({
+            label: title,
+            value: formatCell(size),
+          }))}
+        />
+      </View>
+    ));
   }
   return (
     <View>

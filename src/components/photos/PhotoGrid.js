@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { buildPhotoLabel, describePhotoPosition } from '../../domain/descriptions/photos';
 import { MAX_PHOTO_COUNT } from '../../domain/project';
 import { usePhotos } from '../../hooks/queries/usePhotos';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../styles/metrics';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
@@ -48,9 +49,10 @@ export function PhotoGrid({ project }) {
 }
 
 function NoPhotosMessage() {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.emptyRow}>
-      <IconDisc icon="gallery" tone="neutral" />
+      {!isLargeText && <IconDisc icon="gallery" tone="neutral" />}
       <View style={styles.emptyText}>
         <Text preset="bodyStrong">No photos yet</Text>
         <Text color="textSecondary">Photograph it as it grows, from the base to the border.</Text>

@@ -10,6 +10,7 @@ import { ScreenHeader } from '../layout/ScreenHeader';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { LimitedFontScale } from '../ui/LimitedFontScale';
 import { DeletePhotosDialog } from './DeletePhotosDialog';
 import { MissingPhotosBanner } from './MissingPhotosBanner';
 import { PhotoCaption } from './PhotoCaption';
@@ -68,6 +69,7 @@ export function PhotoViewer({ photos, initialPhotoId, coverPhotoId }) {
             onRemove={requestDeletion}
           />
         )}
+        {!isEditing && <CaptionSaveFailure drafts={drafts} />}
         <PhotoCaption
           caption={drafts.getCaption(photo)}
           isEditing={isEditing}
@@ -75,7 +77,8 @@ export function PhotoViewer({ photos, initialPhotoId, coverPhotoId }) {
           onStartEditing={() => pager.changeMode('captionEditing')}
           onFinishEditing={finishEditing}
         />
-        <CaptionSaveFailure drafts={drafts} />
+        {/* Above the field, the banner would push it under the keyboard. */}
+        {isEditing && <CaptionSaveFailure drafts={drafts} />}
       </PhotoViewerLayout>
       {photoToDelete && (
         <DeletePhotosDialog photos={[photoToDelete]} onClose={() => setPhotoToDelete(null)} />
@@ -100,6 +103,8 @@ function CaptionSaveFailure({ drafts }) {
       onConfirm={discardAndExit}
     />
   ) : (
-    <Banner {...text} tone="danger" action={{ label: 'Try again', onPress: saveCaptions }} />
+    <LimitedFontScale>
+      <Banner {...text} tone="danger" action={{ label: 'Try again', onPress: saveCaptions }} />
+    </LimitedFontScale>
   );
 }

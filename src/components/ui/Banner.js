@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppearance } from '../../context/AppearanceContext';
@@ -5,7 +6,9 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFontScale } from '../../hooks/useFontScale';
 import { tones } from '../../styles/colors';
 import { radii, spacing } from '../../styles/metrics';
+import { textPresets } from '../../styles/typography';
 import { Icon } from './Icon';
+import { MaxFontScaleContext } from './LimitedFontScale';
 import { PillButton } from './PillButton';
 import { Text } from './Text';
 
@@ -16,7 +19,10 @@ const TONE_ICONS = {
   warning: 'warning',
   danger: 'error',
 };
-const MIN_MESSAGE_WIDTH = 170;
+const ICON_SIZE = 22;
+const MEAN_CHARACTER_WIDTH = 8;
+// The action moves below a message that would take more lines than this beside it.
+const MAX_LINE_COUNT_BESIDE_ACTION = 2;
 
 /** action is { label, onPress }. isAlert has the screen reader speak the message on appearance. */
 export function Banner({
@@ -29,13 +35,17 @@ export function Banner({
 }) {
   const { colors } = useAppearance();
   const { foreground, background } = tones[tone];
-  const flexBasis = MIN_MESSAGE_WIDTH * useFontScale();
+  const fontScale = Math.min(useFontScale(), use(MaxFontScaleContext));
+  const messageWidth = message.length * MEAN_CHARACTER_WIDTH * fontScale;
+  const flexBasis = ICON_SIZE + spacing.md + messageWidth / MAX_LINE_COUNT_BESIDE_ACTION;
   useAnnouncement(isAlert ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View accessible role={isAlert ? 'alert' : undefined} style={[styles.content, { flexBasis }]}>
-        <Icon name={icon ?? TONE_ICONS[tone]} color={foreground} />
+        <View style={[styles.icon, { height: textPresets.body.lineHeight * fontScale }]}>
+          <Icon name={icon ?? TONE_ICONS[tone]} size={ICON_SIZE} color={foreground} />
+        </View>
         <View style={styles.text}>
           {title ? (
             <Text preset="bodyStrong" color={foreground}>
@@ -58,7 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },
   // With flexShrink, Yoga would ignore flexBasis and never wrap the action.
@@ -66,9 +76,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

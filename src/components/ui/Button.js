@@ -1,6 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../styles/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -26,6 +27,7 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useAppearance();
+  const isLargeText = useIsLargeText();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -36,7 +38,7 @@ export function Button({
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy ? <Icon name={icon} size={20} color={color} /> : null}
+      {icon && !isBusy && !isLargeText ? <Icon name={icon} size={20} color={color} /> : null}
       <View style={styles.labels}>
         <Text preset="button" color={color} isCentered={!detail}>
           {label}

@@ -31,10 +31,11 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    // A wrapped action stays on the right, where it cannot be mistaken for a subheading.
+    justifyContent: 'flex-end',
     gap: spacing.md,
   },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   // The negative margin keeps the touch target without making the header taller than its title.
   action: { margin: -spacing.md },
 }));

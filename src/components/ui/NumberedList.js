@@ -7,7 +7,7 @@ export function NumberedList({ items }) {
   return (
     <View>
       {items.map((item, index) => (
-        <RuledRow key={item} number={index + 1}>
+        <RuledRow key={item} number={index + 1} isNumberAtTop>
           <Text>{item}</Text>
         </RuledRow>
       ))}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/metrics';
-import { Icon } from './Icon';
+import { ExpansionIcon } from './ExpansionIcon';
 import { OptionList } from './OptionList';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,7 +33,7 @@ export function OptionPicker({ label, valueText, options, selectedId, onSelect }
           </Text>
           <Text preset="bodyStrong">{selectedText}</Text>
         </View>
-        <Icon name={isExpanded ? 'collapse' : 'expand'} />
+        <ExpansionIcon isExpanded={isExpanded} />
       </Touchable>
       {isExpanded && (
         <OptionList

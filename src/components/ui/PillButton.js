@@ -20,7 +20,7 @@ export function PillButton({ label, color, onPress, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xs },
   outline: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -8,14 +8,18 @@ import { Text } from './Text';
 const DIGIT_WIDTH = 14;
 
 /** A notebook line: number in the red margin, which fits digitCount digits, then children. */
-export function RuledRow({ number, digitCount = 1, children }) {
+export function RuledRow({ number, digitCount = 1, isNumberAtTop = false, children }) {
   const styles = useStyles();
   const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       <Text
         preset="title"
-        style={[styles.number, { minWidth: digitCount * DIGIT_WIDTH * fontScale }]}
+        style={[
+          styles.number,
+          isNumberAtTop && styles.topNumber,
+          { minWidth: digitCount * DIGIT_WIDTH * fontScale },
+        ]}
       >
         {number}
       </Text>
@@ -32,6 +36,7 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomColor: colors.divider,
   },
   number: { alignSelf: 'center', textAlign: 'right' },
+  topNumber: { alignSelf: 'flex-start', paddingTop: spacing.xs },
   content: {
     flex: 1,
     paddingVertical: spacing.sm,

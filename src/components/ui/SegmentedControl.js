@@ -9,10 +9,15 @@ import { Touchable } from './Touchable';
 
 const SEGMENT_INSET = 3;
 const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
+// Under 100, so that rounding or one long label does not wrap the last column.
+const SHARED_WIDTH_PERCENT = 96;
 
 export function SegmentedControl({ label, options, selectedId, onSelect }) {
   const styles = useStyles();
-  const hasTwoColumns = useIsLargeText() && options.length > MAX_LARGE_TEXT_COLUMN_COUNT;
+  const isLargeText = useIsLargeText();
+  const hasTwoColumns = isLargeText && options.length > MAX_LARGE_TEXT_COLUMN_COUNT;
+  const hasEqualWidths = hasTwoColumns || !isLargeText;
+  const minWidth = `${SHARED_WIDTH_PERCENT / (hasTwoColumns ? 2 : options.length)}%`;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(({ id, name }) => (
@@ -21,7 +26,7 @@ export function SegmentedControl({ label, options, selectedId, onSelect }) {
           role="radio"
           aria-checked={id === selectedId}
           onPress={() => onSelect(id)}
-          style={[styles.segment, hasTwoColumns && styles.halfWidth]}
+          style={[styles.segment, hasEqualWidths && { minWidth }]}
         >
           <View style={[styles.fill, id === selectedId && styles.selectedFill]}>
             <Text preset="label" color={id === selectedId ? 'onPrimary' : 'textPrimary'} isCentered>
@@ -37,12 +42,10 @@ export function SegmentedControl({ label, options, selectedId, onSelect }) {
 const useStyles = createStylesHook((colors) => ({
   group: { ...buildControlOutline(colors), flexDirection: 'row', flexWrap: 'wrap' },
   segment: { flexGrow: 1, padding: SEGMENT_INSET },
-  // Under a half, so that rounding cannot wrap the second column.
-  halfWidth: { minWidth: '48%' },
   fill: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
   },
   selectedFill: { backgroundColor: colors.primary },

@@ -14,7 +14,7 @@ export function StatTile({ label, value, unit }) {
       accessible
       role="group"
       aria-label={`${label}: ${value}${unitSuffix}`}
-      style={[styles.tile, isNarrowWindow && styles.narrowTile]}
+      style={[styles.tile, isNarrowWindow ? styles.narrowTile : !unit && styles.countTile]}
     >
       <Text preset="caption" color="onPanelSecondary">
         {label}
@@ -41,5 +41,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.panelDivider,
     backgroundColor: colors.panelTile,
   },
+  // Makes three counts equal in width. A value with a unit can need more than a third.
+  countTile: { minWidth: '30%' },
   narrowTile: { paddingHorizontal: spacing.sm },
 }));

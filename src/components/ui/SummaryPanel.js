@@ -2,11 +2,15 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { radii, spacing } from '../../styles/metrics';
+import { LimitedFontScale } from './LimitedFontScale';
 import { Text } from './Text';
+
+const MAX_DISPLAY_TITLE_LENGTH = 40;
 
 /** The dark panel that opens a screen. children are StatTiles; decoration fills the top corner. */
 export function SummaryPanel({ overline, title, subtitle, decoration, children }) {
   const styles = useStyles();
+  const titlePreset = title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display';
   return (
     <View style={styles.panel}>
       <View aria-hidden style={styles.decoration}>
@@ -16,12 +20,16 @@ export function SummaryPanel({ overline, title, subtitle, decoration, children }
         <Text preset="overline" color="onPanelSecondary">
           {overline}
         </Text>
-        <Text preset="display" color="onPanel" role="heading" maxFontSizeMultiplier={1.5}>
+        <Text preset={titlePreset} color="onPanel" role="heading" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         {subtitle ? <Text color="onPanelSecondary">{subtitle}</Text> : null}
       </View>
-      {children ? <View style={styles.tiles}>{children}</View> : null}
+      {children ? (
+        <View style={styles.tiles}>
+          <LimitedFontScale>{children}</LimitedFontScale>
+        </View>
+      ) : null}
     </View>
   );
 }
