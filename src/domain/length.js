@@ -60,18 +60,24 @@ export function formatLength(lengthMm, units) {
   return `${formatLengthValue(lengthMm, units)} ${units}`;
 }
 
+function formatQuarterInches(lengthMm) {
+  return formatQuarters(Math.max(lengthMm / MM_PER_INCH, MIN_APPROXIMATE_INCHES));
+}
+
 /** Formats an estimate to the nearest 5 mm or quarter inch, and never as 0 in. */
 export function formatApproximateLength(lengthMm, units) {
   const value =
     units === 'in'
-      ? formatQuarters(Math.max(lengthMm / MM_PER_INCH, MIN_APPROXIMATE_INCHES))
+      ? formatQuarterInches(lengthMm)
       : roundToMultiple(lengthMm, APPROXIMATE_PRECISION_MM);
   return `${value} ${units}`;
 }
 
 /** Formats a length that the maker will check with a rule: to the nearest mm or quarter inch. */
+export function formatExpectedLengthValue(lengthMm, units) {
+  return units === 'in' ? formatQuarterInches(lengthMm) : String(Math.round(lengthMm));
+}
+
 export function formatExpectedLength(lengthMm, units) {
-  return units === 'in'
-    ? formatApproximateLength(lengthMm, units)
-    : formatLength(Math.round(lengthMm), units);
+  return `${formatExpectedLengthValue(lengthMm, units)} ${units}`;
 }

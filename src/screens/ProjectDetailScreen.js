@@ -46,7 +46,7 @@ function ProjectDetail({ project }) {
     <Screen
       scrollRef={scrollRef}
       header={
-        <ScreenHeader title={TITLE}>
+        <ScreenHeader title={TITLE} scrolledTitle={project.name} titleLineCount={1}>
           <Button
             label="Edit"
             icon="edit"

@@ -4,6 +4,7 @@ import { createDiskFullError } from '../fakes/errors';
 import { buildPhoto, buildProject } from '../helpers/buildProject';
 import {
   changeText,
+  fireAndFlush,
   openTab,
   pickDateTime,
   pressButton,
@@ -20,6 +21,24 @@ it('shows the saved warnings, the settings and the notes', async () => {
   expect(screen.getByText('Stakes closer than 18 mm')).toBeOnTheScreen();
   expect(screen.getByText('Bow handle')).toBeOnTheScreen();
   expect(screen.getByText('For the stove\nBy March')).toBeOnTheScreen();
+});
+
+it('shows the project name in the header once the content has scrolled', async () => {
+  await renderProjectDetail();
+  const event = { nativeEvent: { contentOffset: { y: 400 } } };
+
+  await fireAndFlush(screen.getByText('Saved results'), 'scroll', event);
+
+  expect(screen.getAllByRole('heading', { name: 'Log basket' })).toHaveLength(2);
+});
+
+it('limits long notes to six lines until "Show all" is pressed', async () => {
+  await renderProjectDetail({ notes: 'Check the flare.\n'.repeat(7) });
+  expect(screen.getByText(/^Check the flare/)).toHaveProp('numberOfLines', 6);
+
+  await pressButton('Show all');
+
+  expect(screen.getByText(/^Check the flare/).props.numberOfLines).toBeUndefined();
 });
 
 it.each([

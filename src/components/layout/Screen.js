@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use } from 'react';
+import { createContext, use, useState } from 'react';
 import { Image, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,9 @@ import paperGrain from '../../../assets/paper-grain.png';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { spacing } from '../../styles/metrics';
 import { contentColumnStyle } from '../../styles/sharedStyles';
+
+/** Tells a Screen's header whether the content has scrolled beneath it. */
+export const IsScrolledContext = createContext(false);
 
 /** Owns the background, safe area and keyboard. header and footer stay fixed around children. */
 export function Screen({
@@ -19,6 +22,7 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -32,11 +36,13 @@ export function Screen({
       <Image aria-hidden source={paperGrain} resizeMode="repeat" style={styles.grain} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.fill, safeAreaStyle]}>
-          {header}
+          <IsScrolledContext value={isScrolled}>{header}</IsScrolledContext>
+          {isScrolled && <View style={styles.headerRule} />}
           {isScrollable ? (
             <ScrollView
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
+              onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
               contentContainerStyle={[contentColumnStyle, styles.content, !header && styles.topGap]}
             >
               {children}
@@ -61,6 +67,8 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   grain: { position: 'absolute', width: '100%', height: '100%' },
   fill: { flex: 1 },
+  // The negative margin cancels the rule's height, so that the content does not move.
+  headerRule: { height: 1, marginTop: -1, backgroundColor: colors.divider },
   content: { gap: spacing.md, paddingBottom: spacing.xl },
   topGap: { paddingTop: spacing.lg },
   footer: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },

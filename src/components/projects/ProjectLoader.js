@@ -16,7 +16,7 @@ export function ProjectLoader({ projectId, title, children }) {
 
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      {isPending && <Skeleton label="Loading this basket" />}
+      {isPending && <Skeleton label="Loading this basket" isList={false} />}
       {isError && <ErrorState title="This basket could not be read" onRetry={refetch} />}
       {isSuccess && (
         <EmptyState

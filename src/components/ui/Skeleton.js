@@ -5,14 +5,16 @@ import { radii, spacing } from '../../styles/metrics';
 import { Card } from './Card';
 import { LIST_CARD_PICTURE_SIZE } from './ListCard';
 
-/** Placeholder cards shown while a query loads. label says what is loading. */
-export function Skeleton({ label, cardCount = 3 }) {
+const SECTION_HEIGHT = 188;
+
+/** Placeholder list rows, or section cards if isList is false. label says what is loading. */
+export function Skeleton({ label, cardCount = 3, isList = true }) {
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label={label} aria-busy style={styles.list}>
       {Array.from({ length: cardCount }, (_, index) => (
-        <Card key={index} style={styles.card}>
-          <View style={[styles.block, styles.picture]} />
+        <Card key={index} style={isList ? styles.row : styles.section}>
+          {isList && <View style={[styles.block, styles.picture]} />}
           <View style={styles.lines}>
             <View style={[styles.block, styles.titleLine]} />
             <View style={[styles.block, styles.detailLine]} />
@@ -25,8 +27,9 @@ export function Skeleton({ label, cardCount = 3 }) {
 
 const useStyles = createStylesHook((colors) => ({
   list: { gap: spacing.md },
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
   block: { borderRadius: radii.md, backgroundColor: colors.neutralSurface },
+  section: { height: SECTION_HEIGHT },
   picture: { width: LIST_CARD_PICTURE_SIZE, height: LIST_CARD_PICTURE_SIZE },
   lines: { flex: 1, gap: spacing.md },
   titleLine: { width: '60%', height: spacing.lg },

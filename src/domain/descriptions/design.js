@@ -4,7 +4,7 @@ import { ROD_SIZES } from '../../content/rodSizes';
 import { countRodsPerSet, countRoundsPerSet } from '../benchResults';
 import { FORMS, HANDLES } from '../design';
 import { calculateBaseSize } from '../dimensions';
-import { formatLength, formatLengthValue } from '../length';
+import { formatExpectedLengthValue, formatLength, formatLengthValue } from '../length';
 import { formatCount } from '../text';
 
 const UNKNOWN_NAME = 'Unknown';
@@ -22,11 +22,21 @@ function describeWaleRounds(roundCount) {
   return roundCount === 0 ? 'None' : formatCount(roundCount, 'round');
 }
 
-/** For example "300 × 200 mm". */
-export function formatLengthByWidth(design, units) {
+function hasCircularBase(design) {
   const { baseLengthMm, baseWidthMm } = calculateBaseSize(design);
-  const length = formatLengthValue(Math.round(baseLengthMm), units);
-  return `${length} × ${formatLength(Math.round(baseWidthMm), units)}`;
+  return design.form !== 'square' && baseLengthMm === baseWidthMm;
+}
+
+function formatLengthByWidthValue(design, units) {
+  const { baseLengthMm, baseWidthMm } = calculateBaseSize(design);
+  return [baseLengthMm, baseWidthMm]
+    .map((lengthMm) => formatExpectedLengthValue(lengthMm, units))
+    .join(' × ');
+}
+
+/** For example "300 × 200 mm" or "11¾ × 7¾ in". */
+export function formatLengthByWidth(design, units) {
+  return `${formatLengthByWidthValue(design, units)} ${units}`;
 }
 
 export function describeShapeAndFinish(design, units) {
@@ -61,16 +71,25 @@ export function describeSetWeaving(design) {
   return `${setWeave.name}: a set of ${countRodsPerSet(design)} rods weaves about ${rounds}`;
 }
 
+function listSizeSettings(design, units) {
+  const diameters = [
+    { label: 'Base diameter', value: formatLength(design.diameterMm, units) },
+    { label: 'Rim diameter', value: formatLength(design.diameterMm + design.flareMm, units) },
+  ];
+  if (hasCircularBase(design)) return diameters;
+
+  return [
+    ...diameters.map(({ label, value }) => ({ label, value: `${value} on average` })),
+    { label: 'Base size', value: formatBaseSize(design, units) },
+    { label: 'Rim size', value: formatRimSize(design, units) },
+  ];
+}
+
 export function listDesignSettings(design, units) {
-  const hasProportions = design.form === 'oval' || design.form === 'square';
   return [
     { label: 'Form', value: findName(FORMS, design.form) },
     { label: 'Material', value: findLibraryEntry(design.materialId)?.name ?? UNKNOWN_NAME },
-    { label: 'Base diameter', value: formatLength(design.diameterMm, units) },
-    ...(hasProportions
-      ? [{ label: 'Length × width', value: formatLengthByWidth(design, units) }]
-      : []),
-    { label: 'Rim diameter', value: formatLength(design.diameterMm + design.flareMm, units) },
+    ...listSizeSettings(design, units),
     { label: 'Stakes', value: String(design.stakes) },
     { label: 'Weave', value: describeWeave(design) },
     { label: 'Rounds', value: String(design.rounds) },
@@ -84,10 +103,14 @@ export function listDesignSettings(design, units) {
 }
 
 /** The diameter of a circular base, and the length by the width of any other. */
+export function formatBaseSizeValue(design, units) {
+  return hasCircularBase(design)
+    ? formatLengthValue(design.diameterMm, units)
+    : formatLengthByWidthValue(design, units);
+}
+
 export function formatBaseSize(design, units) {
-  const { baseLengthMm, baseWidthMm } = calculateBaseSize(design);
-  const isCircular = design.form !== 'square' && baseLengthMm === baseWidthMm;
-  return isCircular ? formatLength(design.diameterMm, units) : formatLengthByWidth(design, units);
+  return `${formatBaseSizeValue(design, units)} ${units}`;
 }
 
 export function formatRimSize(design, units) {

@@ -32,7 +32,7 @@ function explainHeight(design, results, units) {
 
   return [
     `${size.label} weavers are about ${formatLength(size.buttDiameterMm, units)} thick at the butt.`,
-    `${name} rises ${rowHeightFactor} times that in a round: ${roundHeight}.`,
+    `Each round of ${name.toLowerCase()} adds ${rowHeightFactor} times that thickness: ${roundHeight}.`,
     `${formatCount(design.rounds, 'round')} × ${roundHeight} ≈ ${formatLength(results.heightMm, units)} of siding.`,
     `With its wales and border the basket stands about ${formatApproximateLength(finishedHeightMm, units)}.`,
   ];
@@ -58,13 +58,14 @@ function explainWeaverRods(design, results, units) {
   const { meanPerimeterMm } = calculatePerimeters(design);
   const size = getWeaverSize(design);
   const lengthPerRound = format(meanPerimeterMm * takeUp * strandsPerStroke);
+  const takeUpPercent = Math.round((takeUp - 1) * 100);
   const rounding = isSetWeavingActive(design)
     ? `rounded up to whole sets of ${countRodsPerSet(design)}`
     : 'rounded up';
 
   return [
-    `Halfway up, the basket is ${format(meanPerimeterMm)} round.`,
-    `${name} takes ${formatCount(strandsPerStroke, 'rod')} ${takeUp} times that far, in and out of the stakes: ${lengthPerRound} a round.`,
+    `Halfway up, the basket’s girth is ${format(meanPerimeterMm)}.`,
+    `${name} uses ${formatCount(strandsPerStroke, 'rod')} at a time, and going in and out of the stakes adds ${takeUpPercent}%: ${lengthPerRound} a round.`,
     `Each ${size.label} rod gives about ${format(size.usableLengthMm)}.`,
     `${formatCount(design.rounds, 'round')} × ${lengthPerRound} ÷ ${format(size.usableLengthMm)}, ${rounding}, is ${formatCount(results.weaverRods, 'rod')}.`,
   ];

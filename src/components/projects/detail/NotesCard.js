@@ -1,18 +1,28 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createStylesHook } from '../../../context/AppearanceContext';
 import { useElementSize } from '../../../hooks/useElementSize';
 import { spacing } from '../../../styles/metrics';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 
 const LINE_HEIGHT = 28;
+const COLLAPSED_LINE_COUNT = 6;
+// More than COLLAPSED_LINE_COUNT lines hold at the widest layout, so "Show all" always adds text.
+const MAX_SHORT_NOTES_LENGTH = 600;
 const EMPTY_TEXT = 'Nothing yet. Note what you would keep or change next time.';
 
 export function NotesCard({ notes, onEdit }) {
   const styles = useStyles();
   const [size, measureElement] = useElementSize();
-  const hasNotes = notes.trim() !== '';
+  const [isExpanded, setIsExpanded] = useState(false);
+  const text = notes.trim();
+  const hasNotes = text !== '';
+  const isLong =
+    text.length > MAX_SHORT_NOTES_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT;
+  const isCollapsed = isLong && !isExpanded;
   const ruleCount = size ? Math.ceil(size.height / LINE_HEIGHT) : 0;
 
   return (
@@ -27,11 +37,25 @@ export function NotesCard({ notes, onEdit }) {
           ))}
         </View>
         <View style={styles.margin}>
-          <Text selectable color={hasNotes ? 'textPrimary' : 'textSecondary'} style={styles.line}>
+          <Text
+            selectable={!isCollapsed}
+            numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+            color={hasNotes ? 'textPrimary' : 'textSecondary'}
+            style={styles.line}
+          >
             {hasNotes ? notes : EMPTY_TEXT}
           </Text>
         </View>
       </View>
+      {isLong && (
+        <Button
+          label={isExpanded ? 'Show less' : 'Show all'}
+          icon={isExpanded ? 'collapse' : 'expand'}
+          variant="secondary"
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,32 +1,34 @@
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useSettings } from '../../../context/SettingsContext';
 import { isKnownDesign } from '../../../domain/design';
 import { useElementSize } from '../../../hooks/useElementSize';
+import { sizes } from '../../../styles/metrics';
 import { BasketDrawing } from '../../drawing/BasketDrawing';
 import { SquaredGrid } from '../../drawing/SquaredGrid';
 import { CoverPhoto } from '../../photos/CoverPhoto';
 import { Card } from '../../ui/Card';
 
-const DRAWING_HEIGHT = 196;
+const MIN_DRAWING_HEIGHT = 196;
+// Relative to the window's short side, so that the drawing also fits a phone in landscape.
+const DRAWING_HEIGHT_RATIO = 0.5;
 
 /** The cover photo, or the drawing for a project that has no photo. */
 export function ProjectCover({ project }) {
   const { units } = useSettings();
+  const window = useWindowDimensions();
   const [size, measureElement] = useElementSize();
   if (project.coverPhotoId) return <CoverPhoto project={project} />;
   if (!isKnownDesign(project)) return null;
 
+  const shortSide = Math.min(window.width, window.height, sizes.contentMaxWidth);
+  const height = Math.max(MIN_DRAWING_HEIGHT, shortSide * DRAWING_HEIGHT_RATIO);
   return (
     <Card isFlush>
       <SquaredGrid />
-      <View onLayout={measureElement} style={styles.drawingArea}>
+      <View onLayout={measureElement} style={{ height }}>
         {size ? <BasketDrawing design={project} units={units} {...size} /> : null}
       </View>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  drawingArea: { height: DRAWING_HEIGHT },
-});

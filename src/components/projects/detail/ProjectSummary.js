@@ -1,6 +1,6 @@
 import { useSettings } from '../../../context/SettingsContext';
+import { formatBaseSizeValue } from '../../../domain/descriptions/design';
 import { describeProject, getStatusName } from '../../../domain/descriptions/project';
-import { formatLengthValue } from '../../../domain/length';
 import { StatTile } from '../../ui/StatTile';
 import { SummaryPanel } from '../../ui/SummaryPanel';
 
@@ -12,9 +12,8 @@ export function ProjectSummary({ project }) {
       title={project.name}
       subtitle={describeProject(project)}
     >
-      <StatTile label="Base" value={formatLengthValue(project.diameterMm, units)} unit={units} />
-      <StatTile label="Rounds" value={project.rounds} />
-      <StatTile label="Rods in all" value={project.cuttingList.totalRodCount} />
+      <StatTile label="Base" value={formatBaseSizeValue(project, units)} unit={units} />
+      <StatTile label="Whole basket" value={project.cuttingList.totalRodCount} unit="rods" />
     </SummaryPanel>
   );
 }

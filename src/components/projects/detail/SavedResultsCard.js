@@ -9,6 +9,7 @@ import { CuttingListButton } from '../../bench/CuttingListButton';
 import { ResultsStrip } from '../../bench/ResultsStrip';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
 import { UnknownDesignBanner } from '../UnknownDesignBanner';
 
 export function SavedResultsCard({ project }) {
@@ -17,6 +18,9 @@ export function SavedResultsCard({ project }) {
   return (
     <Card title="Saved results">
       <ResultsStrip results={project} style={styles.strip} />
+      <Text preset="caption" color="textSecondary">
+        Total counts the stakes and siding only.
+      </Text>
       {project.warnings.map((code) => {
         const { title, tone, reason } = describeWarning(code, project, units);
         return <Banner key={code} tone={tone} title={title} message={reason} />;
