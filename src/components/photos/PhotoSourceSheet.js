@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../context/AppearanceContext';
+import { clampToRange } from '../../domain/numbers';
 import { useFontScale } from '../../hooks/useFontScale';
 import { sizes, spacing } from '../../styles/metrics';
 import { buildCardSurface } from '../../styles/sharedStyles';
@@ -12,6 +12,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const SHEET_HEIGHT = 280;
+// Only the text grows with fontScale; the padding does not.
+const HEIGHT_SCALE_RANGE = { min: 1, max: 1.4 };
 const SOURCE_OPTIONS = [
   { source: 'camera', label: 'Camera', hint: 'Take a photo now' },
   { source: 'gallery', label: 'Gallery', hint: 'Pick one or several' },
@@ -20,10 +22,9 @@ const SOURCE_OPTIONS = [
 /** Calls onSelect(source) only after closing: a picker launched during a dismissal can fail. */
 export function PhotoSourceSheet({ controller, onSelect }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const fontScale = useFontScale();
+  const heightScale = clampToRange(useFontScale(), HEIGHT_SCALE_RANGE);
   return (
-    <Sheet controller={controller} height={SHEET_HEIGHT * Math.max(1, fontScale) + insets.bottom}>
+    <Sheet controller={controller} height={SHEET_HEIGHT * heightScale}>
       <SheetContent title="Add photo" onClose={controller.close}>
         {SOURCE_OPTIONS.map(({ source, label, hint }) => (
           <Touchable

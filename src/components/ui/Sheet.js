@@ -10,6 +10,7 @@ import { TextInputContext } from './TextInput';
 
 const OPEN_INDEX = 0;
 const CLOSED_INDEX = -1;
+const FULL_HEIGHT = '96%';
 const ANIMATION_CONFIG = { duration: 220 };
 const SHEET_INPUT = { Input: BottomSheetTextInput };
 // By default the library makes the sheet one accessible element, which hides its fields from VoiceOver.
@@ -17,18 +18,22 @@ const NOT_ACCESSIBLE = { accessible: false, accessibilityRole: null, accessibili
 
 /**
  * A bottom sheet, rendered while controller (from useSheet) is open. children render a SheetContent.
+ * height, in points, excludes the bottom safe area; without it the sheet fills the window.
  * If onCloseRequest (a stable function) is given, a swipe, the backdrop and Android back call it
  * instead of closing the sheet.
  *
  * Each opening mounts a new instance, because dismiss() on a closed one blocks present():
  * https://github.com/gorhom/react-native-bottom-sheet/issues/2669
  */
-export function Sheet({ controller, height = '96%', onCloseRequest, children }) {
+export function Sheet({ controller, height, onCloseRequest, children }) {
   const { isClosing, close, finishClosing } = controller;
   const modalRef = useRef(null);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const snapPoints = useMemo(() => [height], [height]);
+  const snapPoints = useMemo(
+    () => [height ? height + insets.bottom : FULL_HEIGHT],
+    [height, insets.bottom],
+  );
   // null during the opening animation, when dismiss() would leave the sheet mounted.
   const [snapIndex, setSnapIndex] = useState(null);
   const requestClose = onCloseRequest ?? close;
@@ -89,11 +94,14 @@ export function Sheet({ controller, height = '96%', onCloseRequest, children }) 
   );
 }
 
-function SheetBackdrop({ onPress, ...backdropProps }) {
+function SheetBackdrop({ onPress, style, ...backdropProps }) {
+  const styles = useStyles();
   return (
     <BottomSheetBackdrop
       {...backdropProps}
       {...NOT_ACCESSIBLE}
+      opacity={1}
+      style={[style, styles.backdrop]}
       appearsOnIndex={OPEN_INDEX}
       disappearsOnIndex={CLOSED_INDEX}
       // Every other behaviour starts an animation, which can cancel the one from dismiss().
@@ -119,6 +127,7 @@ function SheetHandle() {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  backdrop: { backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,

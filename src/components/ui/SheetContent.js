@@ -31,7 +31,7 @@ export function SheetContent({ title, onClose, action, pinnedContent, scrollRef,
           </Text>
           <View style={styles.buttons}>
             <Button label="Cancel" variant="plain" onPress={onClose} />
-            {action ? <Button style={styles.action} {...action} /> : null}
+            {action ? <Button {...action} /> : null}
           </View>
         </View>
         {pinnedContent ?? <Divider />}
@@ -59,7 +59,6 @@ const styles = StyleSheet.create({
   },
   // With flexShrink, Yoga would give the title a basis of 0 and never wrap the buttons.
   title: { flexGrow: 1, maxWidth: '100%' },
-  buttons: { flexDirection: 'row', gap: spacing.xs },
-  action: { paddingHorizontal: spacing.lg },
+  buttons: { flexDirection: 'row' },
   body: { gap: spacing.md, padding: spacing.lg },
 });

@@ -12,8 +12,19 @@ import { TextInput } from './TextInput';
 const MULTILINE_MIN_HEIGHT = 112;
 const MULTILINE_MAX_HEIGHT = 200;
 
-/** A labelled input. maxLength counts graphemes, so it never splits an emoji. */
-export function TextField({ label, value, onChangeText, maxLength, error, ...props }) {
+/**
+ * A labelled input. maxLength counts graphemes, so it never splits an emoji. isFullHeight starts a
+ * multiline input at the height that it would otherwise grow to.
+ */
+export function TextField({
+  label,
+  value,
+  onChangeText,
+  maxLength,
+  error,
+  isFullHeight = false,
+  ...props
+}) {
   const styles = useStyles();
   const [isOverLimit, setIsOverLimit] = useState(false);
 
@@ -44,6 +55,7 @@ export function TextField({ label, value, onChangeText, maxLength, error, ...pro
         style={[
           styles.input,
           props.multiline && styles.multiline,
+          isFullHeight && styles.fullHeight,
           Boolean(error) && styles.invalid,
         ]}
         {...props}
@@ -69,5 +81,6 @@ const useStyles = createStylesHook((colors) => ({
     maxHeight: MULTILINE_MAX_HEIGHT,
     textAlignVertical: 'top',
   },
+  fullHeight: { minHeight: MULTILINE_MAX_HEIGHT },
   invalid: { borderColor: colors.danger },
 }));

@@ -60,6 +60,7 @@ export function ProjectForm({ draft, hasDraftWriteFailed, onChange, onSaved, onC
       ) : null}
       <TextField
         multiline
+        isFullHeight={draft.isNotesOnly}
         label="Notes"
         placeholder="Who it is for, what to try, what you learnt"
         value={form.fields.notes}

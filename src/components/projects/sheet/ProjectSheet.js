@@ -6,7 +6,7 @@ import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Sheet } from '../../ui/Sheet';
 import { ProjectForm } from './ProjectForm';
 
-const NOTES_SHEET_HEIGHT = '60%';
+const NOTES_SHEET_HEIGHT = 372;
 
 /** Calls onSaved(projectId) after the sheet has closed. */
 export function ProjectSheet({ controller, draft, onSaved }) {
