@@ -38,7 +38,7 @@ export function LibraryDetailScreen({ navigation, route }) {
       {isMaterial ? (
         <MaterialSizesCard material={entry} units={units} />
       ) : (
-        <TechniqueDiagram termId={entry.id} />
+        <TechniqueDiagram termId={entry.id} screenTitle={entry.name} />
       )}
       <Card title="Tips">
         <NumberedList items={entry.tips} />

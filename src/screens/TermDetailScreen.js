@@ -17,7 +17,7 @@ export function TermDetailScreen({ route }) {
   return (
     <Screen header={<TermHeader term={term} />}>
       <TermDefinition term={term} />
-      <TechniqueDiagram termId={term.id} />
+      <TechniqueDiagram termId={term.id} screenTitle={term.term} />
       {term.steps ? <TermSteps steps={term.steps} commonMistake={term.commonMistake} /> : null}
       <Card title="Related terms">
         <TermLinks termIds={term.relatedTermIds} />

@@ -7,7 +7,6 @@ import { spacing } from '../../styles/metrics';
 import { fontFamilies } from '../../styles/typography';
 import { SquaredGrid } from '../drawing/SquaredGrid';
 
-const MAX_WIDTH = 480;
 // Centres a label on its y coordinate: alignmentBaseline differs between platforms.
 const BASELINE_OFFSET_RATIO = 0.34;
 
@@ -33,36 +32,33 @@ export function DiagramCanvas({ scene, description }) {
   return (
     <View accessible role="img" aria-label={description} style={styles.canvas}>
       <SquaredGrid />
-      {/* On a single View, Yoga would apply aspectRatio before maxWidth. */}
-      <View aria-hidden style={styles.frame}>
-        <View style={{ aspectRatio: width / height }}>
-          <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-            {shapes.map(({ fill, stroke, ...pathProps }, index) => (
-              <Path
-                key={getPathKey(pathProps, index)}
-                fill={palette[fill] ?? 'none'}
-                stroke={palette[stroke] ?? 'none'}
-                strokeLinejoin="round"
-                {...pathProps}
-              />
-            ))}
-            {labels.map(({ text, x, y, variant, anchor = 'middle' }, index) => {
-              const { color, ...font } = LABEL_VARIANTS[variant];
-              return (
-                <SvgText
-                  key={index}
-                  x={x}
-                  y={y + font.fontSize * BASELINE_OFFSET_RATIO}
-                  textAnchor={anchor}
-                  fill={palette[color]}
-                  {...font}
-                >
-                  {text}
-                </SvgText>
-              );
-            })}
-          </Svg>
-        </View>
+      <View aria-hidden style={{ aspectRatio: width / height }}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+          {shapes.map(({ fill, stroke, ...pathProps }, index) => (
+            <Path
+              key={getPathKey(pathProps, index)}
+              fill={palette[fill] ?? 'none'}
+              stroke={palette[stroke] ?? 'none'}
+              strokeLinejoin="round"
+              {...pathProps}
+            />
+          ))}
+          {labels.map(({ text, x, y, variant, anchor = 'middle' }, index) => {
+            const { color, ...font } = LABEL_VARIANTS[variant];
+            return (
+              <SvgText
+                key={index}
+                x={x}
+                y={y + font.fontSize * BASELINE_OFFSET_RATIO}
+                textAnchor={anchor}
+                fill={palette[color]}
+                {...font}
+              >
+                {text}
+              </SvgText>
+            );
+          })}
+        </Svg>
       </View>
     </View>
   );
@@ -70,11 +66,9 @@ export function DiagramCanvas({ scene, description }) {
 
 const useStyles = createStylesHook((colors) => ({
   canvas: {
-    alignItems: 'center',
     marginHorizontal: -spacing.lg,
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  frame: { width: '100%', maxWidth: MAX_WIDTH },
 }));

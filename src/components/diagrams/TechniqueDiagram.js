@@ -5,10 +5,13 @@ import { Text } from '../ui/Text';
 import { DiagramCanvas } from './DiagramCanvas';
 import { StrokeDiagram } from './StrokeDiagram';
 
-/** Renders nothing for a term that has no diagram. */
-export function TechniqueDiagram({ termId }) {
+/** Renders nothing for a term that has no diagram. A stroke's title does not repeat screenTitle. */
+export function TechniqueDiagram({ termId, screenTitle }) {
   const technique = findTechnique(termId);
-  if (technique) return <StrokeDiagram key={termId} technique={technique} />;
+  if (technique) {
+    const title = technique.name === screenTitle ? 'The stroke' : technique.name;
+    return <StrokeDiagram key={termId} technique={technique} title={title} />;
+  }
 
   const figure = findFigure(termId);
   if (!figure) return null;
