@@ -62,7 +62,7 @@ export function PreferencesScreen({ navigation }) {
       <Card>
         <SwitchRow
           label="Haptics"
-          description="A soft tick a step, a firm one at a limit"
+          description="A light vibration as you adjust a number"
           isOn={settings.haptics}
           onChange={(haptics) => updateSettings({ haptics })}
         />

@@ -10,7 +10,7 @@ export function MaterialSizesCard({ material, units }) {
       <RodSizeTable material={material} units={units} />
       <Text color="textSecondary">
         {isSoaked
-          ? `Test from the shorter time: cold water and old stock take longer. Then mellow for ${formatDuration(material.mellowHours)} and weave within ${formatDuration(material.shelfLifeHours)}.`
+          ? `Start testing the rods at these times: cold water and old stock take longer. Then mellow for ${formatDuration(material.mellowHours)} and weave within ${formatDuration(material.shelfLifeHours)}.`
           : 'Do not soak it. Weave it fresh, within about eight weeks of cutting.'}
       </Text>
     </Card>

@@ -23,7 +23,7 @@ export function DeleteAllDialog({ onDeleted, onCancel }) {
       icon="delete"
       tone="danger"
       title="Delete all data?"
-      message="Every project, photo and favourite goes, with the Bench and your settings. This cannot be undone."
+      message="This deletes every project, photo and favourite, and resets the Bench and your settings. It cannot be undone."
       confirmLabel="Delete all"
       isBusy={deletion.isPending}
       onConfirm={deleteIfConfirmed}
