@@ -1,3 +1,6 @@
+import { createProjectDraft } from '../../../src/domain/projectDraft';
+import { buildDesign } from '../../helpers/buildDesign';
+import { buildProject } from '../../helpers/buildProject';
 import {
   buildProjectRecords,
   DISK_FULL_STUB,
@@ -8,6 +11,7 @@ import {
 import {
   fillField,
   fillSearch,
+  muteConsoleErrors,
   OPEN_PROJECT_STEPS,
   pressButton,
   pressByRole,
@@ -16,6 +20,8 @@ import {
 
 const openProjects = pressByRole('tab', 'Projects');
 const NAMED_SHEET_STEPS = [pressButton('Save as project'), fillField('Name', 'Egg basket')];
+const EMPTY_DRAFT = createProjectDraft({ design: buildDesign() });
+const NAMED_DRAFT = { ...EMPTY_DRAFT, fields: { ...EMPTY_DRAFT.fields, name: 'Egg basket' } };
 
 function buildDetailScene({ project, steps = [], ...scene }) {
   return {
@@ -88,6 +94,11 @@ const SHEET_SCENES = [
     steps: [...NAMED_SHEET_STEPS, pressButton('Cancel')],
     expectedText: 'Discard your changes?',
   },
+  {
+    name: 'sheet-restored-draft',
+    stubs: { 'storage.projectDraft.get': { value: NAMED_DRAFT } },
+    expectedText: 'Withy closed before you saved this',
+  },
   buildDetailScene({
     name: 'sheet-edit-longest',
     project: LONGEST_PROJECT,
@@ -154,4 +165,18 @@ const DETAIL_SCENES = [
   },
 ].map(buildDetailScene);
 
-export const PROJECT_SCENES = [...LIST_SCENES, ...SHEET_SCENES, ...DETAIL_SCENES];
+const RENDER_ERROR_SCENE = {
+  name: 'render-error',
+  records: buildProjectRecords(),
+  // Project Detail throws when it renders a project without a cuttingList.
+  stubs: { 'storage.projects.get': { value: buildProject({ cuttingList: null }) } },
+  steps: [muteConsoleErrors(), ...OPEN_PROJECT_STEPS],
+  expectedText: 'This page could not be shown',
+};
+
+export const PROJECT_SCENES = [
+  ...LIST_SCENES,
+  ...SHEET_SCENES,
+  ...DETAIL_SCENES,
+  RENDER_ERROR_SCENE,
+];

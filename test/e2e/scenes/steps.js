@@ -23,4 +23,12 @@ export function stubAdapters(stubs) {
   return (page) => page.evaluate((value) => window.stubWithyAdapters(value), stubs);
 }
 
+/** React logs every error that a boundary catches, and the page fixture fails on a logged error. */
+export function muteConsoleErrors() {
+  return (page) =>
+    page.evaluate(() => {
+      console.error = () => {};
+    });
+}
+
 export const OPEN_PROJECT_STEPS = [pressByRole('tab', 'Projects'), pressButton(/^Apple picker/)];
