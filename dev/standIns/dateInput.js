@@ -22,6 +22,8 @@ function Picker({ label, mode, value, onChange }) {
   };
   return (
     <input
+      // An uncontrolled input is cleared when its type changes.
+      key={mode}
       aria-label={label}
       type={mode}
       defaultValue={format(value, pattern)}
