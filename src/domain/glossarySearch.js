@@ -6,6 +6,8 @@ import { normalizeSearchText } from './text';
 
 // Fuzzy matching allocates memory quadratic in the query length.
 const MAX_QUERY_LENGTH = 80;
+// One letter begins a word in almost every definition.
+const MIN_DEFINITION_QUERY_LENGTH = 2;
 const MIN_FUZZY_WORD_LENGTH = 3;
 const NUMBER_WORDS = ['zero', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight'];
 const PLURAL_PATTERN = /^(.{2,}[^s])s$/;
@@ -94,7 +96,10 @@ export function searchGlossary(query) {
 
   const words = splitWords(query.trim().slice(0, MAX_QUERY_LENGTH));
   const nameMatches = findTermIdsByName(words, buildPrefixQuery);
-  const definitionMatches = findTermIds(words, ALL_FIELDS, buildPrefixQuery);
+  const definitionMatches =
+    words.join('').length >= MIN_DEFINITION_QUERY_LENGTH
+      ? findTermIds(words, ALL_FIELDS, buildPrefixQuery)
+      : [];
   const typoMatches = nameMatches.length === 0 ? findTermIdsByName(words, buildTypoQuery) : [];
   return [...new Set([...nameMatches, ...definitionMatches, ...typoMatches])].map(getTerm);
 }

@@ -34,6 +34,8 @@ export function useProjectList(filter) {
       lastPage.length === PAGE_SIZE ? lastOffset + PAGE_SIZE : null,
     select: flattenPages,
     placeholderData: keepPreviousData,
+    // A cached filter would render its rows with the keystroke, and delay the typed character.
+    gcTime: 0,
     enabled: useShouldRefreshList(),
   });
 }

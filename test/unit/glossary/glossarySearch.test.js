@@ -35,6 +35,10 @@ it('finds a word that appears only in a definition', () => {
   expect(searchTermIds('toffee')).toEqual(['buff-willow']);
 });
 
+it('searches only names for a single letter', () => {
+  expect(searchTermIds('t')).not.toContain('buff-willow');
+});
+
 it('requires every word of the query to match', () => {
   expect(searchTermIds('toffee bodkin')).toEqual([]);
 });
