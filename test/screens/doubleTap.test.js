@@ -5,10 +5,22 @@ import { renderProjectDetail } from '../helpers/projectInteractions';
 import { advanceTime, renderApp } from '../helpers/renderApp';
 
 /** Advances the clock by 100 ms. */
-function pressAtPosition(name, { pageX, pageY } = { pageX: 280, pageY: 800 }) {
-  const nativeEvent = { pageX, pageY, timestamp: Date.now() };
-  return fireAndFlush(screen.getByRole('button', { name }), 'press', { nativeEvent });
+function pressElementAtPosition(element, position = { pageX: 280, pageY: 800 }) {
+  return fireAndFlush(element, 'press', { nativeEvent: { ...position, timestamp: Date.now() } });
 }
+
+function pressAtPosition(name, position) {
+  return pressElementAtPosition(screen.getByRole('button', { name }), position);
+}
+
+it('keeps the sheet open when the second tap of a double tap reaches its backdrop', async () => {
+  await renderApp();
+
+  await pressAtPosition('Save as project');
+  await pressElementAtPosition(screen.getByTestId('sheet-backdrop'));
+
+  expect(screen.getByRole('heading', { name: 'New project' })).toBeOnTheScreen();
+});
 
 it('advances one status for a double tap on the next-status button', async () => {
   const { storage } = await renderProjectDetail();

@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../context/AppearanceContext';
 import { radii, sizes, spacing } from '../../styles/metrics';
+import { dispatchPress } from './doubleTapGuard';
 import { useRegisterOpenSheet } from './SheetProvider';
 import { TextInputContext } from './TextInput';
 
 const OPEN_INDEX = 0;
 const CLOSED_INDEX = -1;
+const BACKDROP_ID = 'sheet-backdrop';
 const FULL_HEIGHT = '96%';
 const ANIMATION_CONFIG = { duration: 220 };
 const SHEET_INPUT = { Input: BottomSheetTextInput };
@@ -108,10 +110,11 @@ function SheetBackdrop({ onPress, style, ...backdropProps }) {
       pressBehavior="none"
     >
       <Pressable
-        testID="sheet-backdrop"
+        testID={BACKDROP_ID}
         accessible={false}
         tabIndex={-1}
-        onPress={() => onPress()}
+        // The backdrop covers the button that opened the sheet, so it receives a second tap on it.
+        onPress={(event) => dispatchPress(event, BACKDROP_ID, () => onPress())}
         style={StyleSheet.absoluteFill}
       />
     </BottomSheetBackdrop>
