@@ -69,6 +69,12 @@ test('scrolls back to a blank name on Save', async ({ page }) => {
   await expect(getField(page, 'Name')).toBeFocused();
 });
 
+test('scrolls the options of an expanded picker into view', async ({ page }) => {
+  await getButton(page, 'Weave: Pairing').click();
+
+  await expect(page.getByRole('radio', { name: 'Chain pairing' })).toBeInViewport({ ratio: 1 });
+});
+
 test('keeps the caret in position when typing within the name', async ({ page }) => {
   await getField(page, 'Name').fill('basket');
   await page.keyboard.press('Home');

@@ -9,7 +9,7 @@ import { radii, sizes, spacing } from '../../styles/metrics';
 import { buildCardSurface } from '../../styles/sharedStyles';
 import { IconDisc } from './IconDisc';
 import { MaxFontScaleContext } from './LimitedFontScale';
-import { scrollToFocusedInput } from './scrollToFocusedInput';
+import { scrollToFocusedInput } from './scrollIntoView';
 import { Text } from './Text';
 
 /** A centred modal, open while mounted. onClose handles Android back and the VoiceOver escape. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/metrics';
 import { Card } from './Card';
+import { ExpandableView } from './ExpandableView';
 import { ExpansionIcon } from './ExpansionIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -10,15 +11,17 @@ import { Touchable } from './Touchable';
 export function ExpandableCard({ title, summary, isInitiallyExpanded = false, children }) {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   return (
-    <Card style={styles.card}>
-      <CardToggle
-        title={title}
-        summary={summary}
-        isExpanded={isExpanded}
-        onChange={setIsExpanded}
-      />
-      {isExpanded && children}
-    </Card>
+    <ExpandableView isExpanded={isExpanded}>
+      <Card style={styles.card}>
+        <CardToggle
+          title={title}
+          summary={summary}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
+        />
+        {isExpanded && children}
+      </Card>
+    </ExpandableView>
   );
 }
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/metrics';
+import { ExpandableView } from './ExpandableView';
 import { ExpansionIcon } from './ExpansionIcon';
 import { OptionList } from './OptionList';
 import { Text } from './Text';
@@ -19,7 +20,7 @@ export function OptionPicker({ label, valueText, options, selectedId, onSelect }
   }
 
   return (
-    <View style={styles.picker}>
+    <ExpandableView isExpanded={isExpanded} style={styles.picker}>
       <Touchable
         aria-label={`${label}: ${selectedText}`}
         aria-expanded={isExpanded}
@@ -43,7 +44,7 @@ export function OptionPicker({ label, valueText, options, selectedId, onSelect }
           onSelect={selectOption}
         />
       )}
-    </View>
+    </ExpandableView>
   );
 }
 

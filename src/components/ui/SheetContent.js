@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../styles/metrics';
 import { Button } from './Button';
 import { Divider } from './Divider';
+import { ScrollRefContext } from './ExpandableView';
 import { LimitedFontScale } from './LimitedFontScale';
-import { scrollToFocusedInput } from './scrollToFocusedInput';
+import { scrollToFocusedInput } from './scrollIntoView';
 import { Text } from './Text';
 
 /**
@@ -41,7 +42,9 @@ export function SheetContent({ title, onClose, action, pinnedContent, scrollRef,
         keyboardShouldPersistTaps="handled"
         onLayout={() => scrollToFocusedInput(scrollRef?.current)}
       >
-        <View style={[styles.body, { paddingBottom: insets.bottom + spacing.xl }]}>{children}</View>
+        <View style={[styles.body, { paddingBottom: insets.bottom + spacing.xl }]}>
+          <ScrollRefContext value={scrollRef}>{children}</ScrollRefContext>
+        </View>
       </BottomSheetScrollView>
     </View>
   );

@@ -14,7 +14,7 @@ import { Banner } from '../../ui/Banner';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Divider } from '../../ui/Divider';
 import { FieldMessage } from '../../ui/FieldMessage';
-import { scrollToFocusedInput } from '../../ui/scrollToFocusedInput';
+import { scrollToFocusedInput } from '../../ui/scrollIntoView';
 import { SheetContent } from '../../ui/SheetContent';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
