@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { use, useImperativeHandle, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { formatWithUnit } from '../config/numberFormats';
+import { InvalidInputContext } from '../context/InvalidInputContext';
 import { clampToRange, snapToStep } from '../domain/numbers';
 import { useHaptics } from './useHaptics';
 
@@ -11,15 +12,18 @@ const MESSAGE_DELAY_MS = 1200;
 function interpretText(text, { initialValue, range, format }) {
   const parsedValue = format.parseText(text);
   if (parsedValue === null) {
-    return { value: initialValue, notice: { tone: 'danger', message: format.invalidMessage } };
+    const notice = { tone: 'danger', message: format.invalidMessage };
+    return { value: initialValue, isInvalid: true, notice };
   }
   const snappedValue = snapToStep(parsedValue, range);
   const value = clampToRange(snappedValue, range);
-  if (value === snappedValue) return { value };
+  if (format.formatValue(value) === format.formatValue(parsedValue)) return { value };
 
+  const isClamped = value !== snappedValue;
   const limitName = value === range.max ? 'most' : 'least';
-  const message = `Set to ${formatWithUnit(value, format)}, the ${limitName} allowed.`;
-  return { value, isClamped: true, notice: { tone: 'info', message } };
+  const reason = isClamped ? `the ${limitName} allowed` : 'the nearest step';
+  const message = `Set to ${formatWithUnit(value, format)}, ${reason}.`;
+  return { value, isClamped, notice: { tone: 'info', message } };
 }
 
 /**
@@ -28,6 +32,7 @@ function interpretText(text, { initialValue, range, format }) {
  */
 export function useTypedValue({ value, range, format, onChange }) {
   const haptics = useHaptics();
+  const invalidInputRef = use(InvalidInputContext);
   const [draft, setDraft] = useState(null);
   const showNoticeAfterDelay = useDebouncedCallback(
     () => setDraft((current) => current && { ...current, isNoticeVisible: true }),
@@ -51,6 +56,9 @@ export function useTypedValue({ value, range, format, onChange }) {
     if (draft.isClamped) haptics.playFirmTick();
     setDraft({ ...draft, isEditing: false, isNoticeVisible: true });
   }
+
+  const hasInvalidText = draft?.isEditing && draft.isInvalid;
+  useImperativeHandle(hasInvalidText ? invalidInputRef : null, () => ({ showError: endEditing }));
 
   return {
     notice: draft?.isNoticeVisible ? draft.notice : undefined,

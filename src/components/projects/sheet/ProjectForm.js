@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { InvalidInputContext } from '../../../context/InvalidInputContext';
 import { describeStatusChangeLoss } from '../../../domain/descriptions/project';
 import { describeWriteError } from '../../../domain/descriptions/writeError';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../../domain/project';
@@ -28,6 +29,7 @@ const DRAFT_FAILURE_MESSAGE = 'No draft could be kept, so save before you leave 
 export function ProjectForm({ draft, hasDraftWriteFailed, onChange, onSaved, onCancel }) {
   const scrollRef = useRef(null);
   const nameInputRef = useRef(null);
+  const invalidInputRef = useRef(null);
 
   function focusNameField() {
     scrollRef.current.scrollTo({ y: 0 });
@@ -36,11 +38,16 @@ export function ProjectForm({ draft, hasDraftWriteFailed, onChange, onSaved, onC
 
   const form = useProjectForm({ draft, onChange, onSaved, onInvalidName: focusNameField });
 
+  function submitIfValid() {
+    if (invalidInputRef.current) invalidInputRef.current.showError();
+    else form.submitForm();
+  }
+
   return (
     <SheetContent
       title={getTitle(draft)}
       onClose={onCancel}
-      action={{ label: 'Save', isBusy: form.isSaving, onPress: form.submitForm }}
+      action={{ label: 'Save', isBusy: form.isSaving, onPress: submitIfValid }}
       scrollRef={scrollRef}
       pinnedContent={
         <>
@@ -54,7 +61,11 @@ export function ProjectForm({ draft, hasDraftWriteFailed, onChange, onSaved, onC
       }
     >
       {hasUnsavedChanges(draft) && <Banner isAlert message={RESTORED_MESSAGE} />}
-      {!draft.isNotesOnly && <MainFields form={form} nameInputRef={nameInputRef} />}
+      {!draft.isNotesOnly && (
+        <InvalidInputContext value={invalidInputRef}>
+          <MainFields form={form} nameInputRef={nameInputRef} />
+        </InvalidInputContext>
+      )}
       {draft.projectId ? (
         <StatusChangeNotice projectId={draft.projectId} status={form.fields.status} />
       ) : null}
