@@ -79,7 +79,7 @@ function FinishedPanel() {
   return (
     <ActionPanel
       overline="Finished"
-      message="Add a photo, then measure it."
+      message="Next: measure it, on the project page."
       icon="back"
       label="Back to the project"
       onPress={navigation.goBack}

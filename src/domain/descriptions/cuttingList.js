@@ -23,7 +23,7 @@ function describeBaseSticks(layout, units) {
   if (longLength === shortLength) {
     return `cut to ${longLength} and threaded ${lengthwaysCount} through ${crosswaysCount}`;
   }
-  return `${lengthwaysCount} cut to ${longLength} and threaded through ${crosswaysCount} of ${shortLength}`;
+  return `${lengthwaysCount} cut to ${longLength} and threaded through ${crosswaysCount} cut to ${shortLength}`;
 }
 
 function describeRounds({ roundCount, weaveName, setCount }) {

@@ -7,6 +7,7 @@ import { formatApproximateLength, formatLength } from '../length';
 import { calculateSpacingLimits } from '../spacing';
 import { calculateNominalStakeLength, isPiecingRequired } from '../stakeLength';
 import { formatCount } from '../text';
+import { formatBaseSize } from './design';
 
 function explainSpacing(design, results, units) {
   const format = (lengthMm) => formatLength(lengthMm, units);
@@ -17,7 +18,7 @@ function explainSpacing(design, results, units) {
   const rimLine = `At the rim, ${formatDivision(rimPerimeterMm, results.rimSpacingMm)}.`;
 
   return [
-    `This base is ${format(design.diameterMm)} across and ${format(basePerimeterMm)} round its edge.`,
+    `This base is ${formatBaseSize(design, units)} across and ${format(basePerimeterMm)} round its edge.`,
     `${formatDivision(basePerimeterMm, results.spacingMm)}, centre to centre.`,
     ...(design.flareMm === 0 ? [] : [rimLine]),
     `${getStructure(design.structureId).name} on ${getStakeSize(design).label} stakes works from ${format(minSpacingMm)} to ${format(maxSpacingMm)}.`,

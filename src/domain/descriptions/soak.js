@@ -87,7 +87,7 @@ export function describeSoakSummary(state, now) {
   if (weaveAt) return describeUrgentBatch(batches, now);
   return {
     text: 'Plan the soak',
-    advice: `If the rods go in now, you can weave from ${formatRelativeTime(earliestWeaveAt, now)}.`,
+    advice: `If the rods go in now, you can weave from about ${formatRelativeTime(earliestWeaveAt, now)}.`,
     isOverdue: false,
   };
 }
