@@ -11,7 +11,7 @@ import { getRulingPoint } from './surface';
 export const LABEL_METRICS = { fontSize: 17, lineHeight: 18 };
 
 // Advance widths of the annotation font at LABEL_METRICS.fontSize, rounded up.
-const CHARACTER_WIDTHS = { m: 10, i: 4, '.': 4, ' ': 4.5 };
+const CHARACTER_WIDTHS = { m: 10, i: 4, '.': 4, ' ': 4.5, '¼': 14, '½': 14, '¾': 14 };
 const DIGIT_WIDTH = 8;
 const LABEL_PADDING = 5;
 const TICK_RADIUS = 3.5;

@@ -38,3 +38,13 @@ it('describes only the woven part when progress is given', () => {
     'Drawing of a round basket in buff willow, woven as far as 18 rounds of siding.',
   );
 });
+
+it('sizes a label for the advance width of its fraction glyphs', () => {
+  const { labels } = layOutDimensions(
+    buildDesign({ form: 'oval' }),
+    { width: 356, height: 215 },
+    'in',
+  );
+
+  expect(labels[0]).toMatchObject({ text: '11¾ × 7¾ in', frame: { width: 96 } });
+});
