@@ -145,3 +145,11 @@ it('reaches the steps of a border in two presses from the labelled basket', asyn
   expect(screen.getByText(/^Repeat all round.*in front of three.*behind two/)).toBeOnTheScreen();
   expect(screen.getByText(/^Laying an upright down behind only one/)).toBeOnTheScreen();
 });
+
+it('omits the summary counts on a phone in landscape', async () => {
+  await renderApp({ window: { width: 844, height: 390 } });
+  await openTab('Glossary');
+
+  expect(screen.getByRole('heading', { name: 'Words of the craft' })).toBeOnTheScreen();
+  expect(screen.queryByRole('group', { name: 'Favourites: 0' })).not.toBeOnTheScreen();
+});

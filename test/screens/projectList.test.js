@@ -175,3 +175,10 @@ it('counts planned projects while none is soaking', async () => {
 
   expect(screen.getByRole('group', { name: 'Planned: 2' })).toBeOnTheScreen();
 });
+
+it('omits the status counts on a phone in landscape', async () => {
+  await renderProjectsTab({ projects: PROJECTS, window: { width: 844, height: 390 } });
+
+  expect(screen.getByRole('heading', { name: 'Your baskets' })).toBeOnTheScreen();
+  expect(screen.queryByRole('group', { name: 'Finished: 1' })).not.toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getStatusName } from '../../domain/descriptions/project';
 import { DEFAULT_DESIGN } from '../../domain/design';
+import { useIsShortLandscape } from '../../hooks/useIsShortLandscape';
 import { spacing } from '../../styles/metrics';
 import { BasketThumbnail } from '../drawing/BasketThumbnail';
 import { StatTile } from '../ui/StatTile';
@@ -17,6 +18,8 @@ export const ProjectListSummary = memo(function ProjectListSummary({
   hasTiles,
   onLayout,
 }) {
+  // In a short window the tiles would push every project row below the viewport.
+  const isShortLandscape = useIsShortLandscape();
   const countedStatuses = [
     countByStatus?.soaking ? 'soaking' : 'planned',
     'inProgress',
@@ -30,6 +33,7 @@ export const ProjectListSummary = memo(function ProjectListSummary({
         decoration={<BasketThumbnail design={DECORATION_DESIGN} size={DECORATION_SIZE} />}
       >
         {hasTiles &&
+          !isShortLandscape &&
           countedStatuses.map((status) => (
             <StatTile
               key={status}

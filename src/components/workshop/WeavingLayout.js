@@ -1,13 +1,11 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsShortLandscape } from '../../hooks/useIsShortLandscape';
 import { sizes, spacing } from '../../styles/metrics';
-
-const MIN_STACKED_HEIGHT = 560;
 
 /** Only children scroll. The controls sit under them, or beside them on a phone in landscape. */
 export function WeavingLayout({ header, tabs, controls, children }) {
-  const { width, height } = useWindowDimensions();
-  const hasTwoColumns = width > height && height < MIN_STACKED_HEIGHT;
+  const hasTwoColumns = useIsShortLandscape();
   return (
     <View style={styles.column}>
       {header}
