@@ -42,34 +42,39 @@ export function Banner({
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <View accessible role={isAlert ? 'alert' : undefined} style={[styles.content, { flexBasis }]}>
-        <View style={[styles.icon, { height: textPresets.body.lineHeight * fontScale }]}>
-          <Icon name={icon ?? TONE_ICONS[tone]} size={ICON_SIZE} color={foreground} />
+      <View style={styles.row}>
+        <View
+          accessible
+          role={isAlert ? 'alert' : undefined}
+          style={[styles.content, { flexBasis }]}
+        >
+          <View style={[styles.icon, { height: textPresets.body.lineHeight * fontScale }]}>
+            <Icon name={icon ?? TONE_ICONS[tone]} size={ICON_SIZE} color={foreground} />
+          </View>
+          <View style={styles.text}>
+            {title ? (
+              <Text preset="bodyStrong" color={foreground}>
+                {title}
+              </Text>
+            ) : null}
+            <Text color={foreground}>{message}</Text>
+          </View>
         </View>
-        <View style={styles.text}>
-          {title ? (
-            <Text preset="bodyStrong" color={foreground}>
-              {title}
-            </Text>
-          ) : null}
-          <Text color={foreground}>{message}</Text>
-        </View>
+        {action ? <PillButton color={foreground} {...action} /> : null}
       </View>
-      {action ? <PillButton color={foreground} {...action} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
+  banner: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.md },
+  // Has no padding, because Yoga resolves the maxWidth of content without subtracting it.
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.md,
   },
   // With flexShrink, Yoga would ignore flexBasis and never wrap the action.
   content: {
