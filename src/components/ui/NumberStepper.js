@@ -12,7 +12,6 @@ import { useTypedValue } from '../../hooks/useTypedValue';
 import { spacing } from '../../styles/metrics';
 import { buildControlOutline } from '../../styles/sharedStyles';
 import { textPresets } from '../../styles/typography';
-import { Deferred } from './Deferred';
 import { FieldMessage } from './FieldMessage';
 import { IconButton } from './IconButton';
 import { RangeSlider } from './RangeSlider';
@@ -94,15 +93,13 @@ export function NumberStepper({
         <View style={[styles.controls, hasSlider && styles.fullWidth]}>
           <StepButton direction={-1} {...buttonProps} />
           {hasSlider && (
-            <Deferred>
-              <RangeSlider
-                label={label}
-                value={value}
-                range={range}
-                markedRange={markedRange}
-                onChange={slideValue}
-              />
-            </Deferred>
+            <RangeSlider
+              label={label}
+              value={value}
+              range={range}
+              markedRange={markedRange}
+              onChange={slideValue}
+            />
           )}
           <StepButton direction={1} {...buttonProps} />
         </View>

@@ -3,6 +3,11 @@ import { Platform, View } from 'react-native';
 
 import { createStylesHook, useAppearance } from '../../context/AppearanceContext';
 import { radii, sizes, spacing } from '../../styles/metrics';
+import { Deferred } from './Deferred';
+
+function countSteps(value, { min, step }) {
+  return Math.round((value - min) / step);
+}
 
 function calculateSpanStyle(span, { min, max }) {
   const toPercentage = (length) => `${(100 * length) / (max - min)}%`;
@@ -26,21 +31,21 @@ export function RangeSlider({ label, value, range, markedRange, onChange }) {
           <View style={[styles.mark, calculateSpanStyle(markedRange, range)]} />
         ) : null}
       </View>
-      <Slider
-        // iOS clamps a new value to the previous range when both change in one render.
-        key={range.min}
-        testID={`${label} slider`}
-        tapToSeek
-        value={value}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={range.step}
-        onValueChange={onChange}
-        minimumTrackTintColor={colors.transparent}
-        maximumTrackTintColor={colors.transparent}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-      />
+      <Deferred>
+        {/* Counts steps, so that its limits stay the same when both ends of range move. */}
+        <Slider
+          testID={`${label} slider`}
+          tapToSeek
+          value={countSteps(value, range)}
+          maximumValue={countSteps(range.max, range)}
+          step={1}
+          onValueChange={(stepCount) => onChange(range.min + stepCount * range.step)}
+          minimumTrackTintColor={colors.transparent}
+          maximumTrackTintColor={colors.transparent}
+          thumbTintColor={colors.primary}
+          style={styles.slider}
+        />
+      </Deferred>
     </View>
   );
 }
