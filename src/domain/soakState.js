@@ -11,6 +11,8 @@ const LATE_START_TOLERANCE_HOURS = 1;
 const SUGGESTION_ROUNDING = { nearestTo: 15, roundingMethod: 'ceil' };
 
 const OVERDUE_PHASES = ['overSoaked', 'expired'];
+// During weaving, these phases mean that the maker has not recorded a time.
+const UNRECORDED_PHASES = ['scheduled', 'due', 'overSoaked'];
 
 export function isBatchOverdue({ phase }) {
   return OVERDUE_PHASES.includes(phase);
@@ -82,22 +84,26 @@ function findConflict(batches, weaveAt) {
 /**
  * Derives the state of each batch (the rods of one size) from the stored instants and now.
  * conflict says whether the soak starts 'tooLate' or 'tooEarly' for weaveAt. With a conflict, or
- * without weaveAt, the batches are scheduled for the earliest possible time.
+ * without weaveAt, the batches are scheduled for the earliest possible time. weaveAt has no effect
+ * once isWeaving.
  */
 export function buildSoakState(project, now) {
   const weaveAt = project.soak?.weaveAt ? new Date(project.soak.weaveAt) : null;
   const immediateBatches = buildBatches(project, now, null);
   const earliestAt = findLatestDate([now, ...immediateBatches.map(({ usableAt }) => usableAt)]);
   const isWeaving = project.status === 'inProgress';
-  // Weaving that began as planned is not late.
-  const targetAt = isWeaving && weaveAt < now ? null : weaveAt;
+  const targetAt = isWeaving ? null : weaveAt;
   const conflict = targetAt && findConflict(immediateBatches, targetAt);
+  const batches = buildBatches(project, now, targetAt && !conflict ? targetAt : earliestAt);
   return {
     isWeaving,
     weaveAt,
     conflict,
     earliestWeaveAt: roundToNearestMinutes(earliestAt, SUGGESTION_ROUNDING),
-    batches: buildBatches(project, now, targetAt && !conflict ? targetAt : earliestAt),
+    batches: batches.map((batch) => ({
+      ...batch,
+      isTimeMissing: isWeaving && UNRECORDED_PHASES.includes(batch.phase),
+    })),
   };
 }
 

@@ -73,7 +73,7 @@ function SoakPlanEditor({ project }) {
       {batchEdit && (
         <BatchTimeDialog
           field={batchEdit.field}
-          initialValue={getBatchTimes(batchEdit.batch)[batchEdit.field] ?? batchEdit.batch.mellowAt}
+          initialValue={batchEdit.batch[batchEdit.field === 'soakedAt' ? 'soakAt' : 'mellowAt']}
           onConfirm={(instant) => changeBatch(batchEdit.batch, { [batchEdit.field]: instant })}
           onCancel={() => setBatchEdit(null)}
         />

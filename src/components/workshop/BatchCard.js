@@ -47,17 +47,11 @@ const PHASES = {
   expired: { label: 'Waited too long', tone: 'warning', actions: [UNDO_END_SOAK, RESTART_SOAK] },
 };
 
-// During weaving, a missing time does not imply that the rods are dry or still in the water.
 const MISSING_TIME_BADGE = { label: 'Time missing', tone: 'neutral' };
-const WEAVING_PHASES = {
-  ...PHASES,
-  scheduled: { ...MISSING_TIME_BADGE, actions: [START_SOAK] },
-  due: { ...MISSING_TIME_BADGE, actions: [START_SOAK] },
-  overSoaked: { ...MISSING_TIME_BADGE, actions: [UNDO_START_SOAK, END_SOAK] },
-};
 
-export function BatchCard({ batch, rodCount, isWeaving, now, onChange, onEdit }) {
-  const { label, tone, actions } = (isWeaving ? WEAVING_PHASES : PHASES)[batch.phase];
+export function BatchCard({ batch, rodCount, now, onChange, onEdit }) {
+  const { actions, ...phaseBadge } = PHASES[batch.phase];
+  const { label, tone } = batch.isTimeMissing ? MISSING_TIME_BADGE : phaseBadge;
   const sizeLabel = getRodSize(batch.sizeId).label;
   const soakTime = formatSoakRange(batch.soakHourRange);
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createStylesHook } from '../../context/AppearanceContext';
 import { radii } from '../../styles/metrics';
 
-const LINE_HEIGHT = 2;
+const TRACK_HEIGHT = 2;
 const FILL_HEIGHT = 6;
 const MIN_CURRENT_FRACTION = 0.2;
 
@@ -24,7 +24,7 @@ const useStyles = createStylesHook((colors) => ({
   line: {
     position: 'absolute',
     width: '100%',
-    height: LINE_HEIGHT,
+    height: TRACK_HEIGHT,
     borderRadius: radii.pill,
     backgroundColor: colors.controlBorder,
   },

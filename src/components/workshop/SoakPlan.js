@@ -28,10 +28,10 @@ export function SoakPlan({
   // WeaveTimeCard reports a conflict beside its remedy, so the panel does not repeat it.
   const summaryState = state.conflict ? { ...state, weaveAt: null, conflict: null } : state;
   const { text, advice } = describeSoakSummary(summaryState, now);
-  const shouldListBatchesFirst =
-    state.isWeaving ||
-    state.batches.some((batch) => batch.phase === 'testing' || isBatchOverdue(batch));
-  const weaveTimeCard = (
+  const shouldListBatchesFirst = state.batches.some(
+    (batch) => batch.phase === 'testing' || isBatchOverdue(batch),
+  );
+  const weaveTimeCard = !state.isWeaving && (
     <WeaveTimeCard
       state={state}
       now={now}
@@ -54,7 +54,6 @@ export function SoakPlan({
           key={batch.sizeId}
           batch={batch}
           rodCount={sizeTotals.find(({ sizeId }) => sizeId === batch.sizeId).rodCount}
-          isWeaving={state.isWeaving}
           now={now}
           onChange={onChangeBatch}
           onEdit={onEditBatch}

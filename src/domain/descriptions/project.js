@@ -22,15 +22,19 @@ export function suggestNextStatus(project) {
   return NEXT_STATUSES[project.status === 'planned' && isWovenFresh ? 'soaking' : project.status];
 }
 
-/** What a status change would delete from project, or null if nothing. */
-export function describeStatusChangeLoss(project, now) {
-  const { status, finishedAt, soak } = project;
-  const hasSoakTimes = soak?.batches.length > 0;
-  const hasStaleSoak = hasSoakTimes && isKnownDesign(project) && !isSoakActive(project, now);
+/** What a change to nextStatus would delete, or null. Without nextStatus, what any change would. */
+export function describeStatusChangeLoss(project, now, nextStatus) {
+  const isPossible = (status) => status !== project.status && status === (nextStatus ?? status);
+  const hasSoakTimes = project.soak?.batches.length > 0;
+  const hasStaleSoak =
+    hasSoakTimes &&
+    isKnownDesign(project) &&
+    isSoakRequired(project) &&
+    !isSoakActive(project, now);
   const sentences = [
-    finishedAt && 'Any other status clears the finish date.',
-    hasSoakTimes && status !== 'planned' && 'Going back to Planned clears the soak times.',
-    hasStaleSoak && status !== 'soaking' && 'Soaking starts the soak again from now.',
+    project.finishedAt && 'Any other status clears the finish date.',
+    hasSoakTimes && isPossible('planned') && 'Going back to Planned clears the soak times.',
+    hasStaleSoak && isPossible('soaking') && 'Soaking starts the soak again from now.',
   ];
   return sentences.filter(Boolean).join(' ') || null;
 }

@@ -14,8 +14,6 @@ const WEAVING_STEP = {
   advice: 'Record when the rods went in and came out, to see how long they will keep.',
   isOverdue: false,
 };
-// During weaving, these phases mean that a time was not recorded.
-const UNRECORDED_PHASES = ['due', 'overSoaked'];
 
 // rods is the noun phrase for the batch. formatShortTime and formatFullTime each format an instant.
 const PHASE_DESCRIBERS = {
@@ -54,7 +52,7 @@ const PHASE_DESCRIBERS = {
 };
 
 function describeUrgentBatch(batches, now) {
-  const batch = findMostUrgentBatch(batches);
+  const batch = findMostUrgentBatch(batches.filter(({ isTimeMissing }) => !isTimeMissing));
   const description = PHASE_DESCRIBERS[batch.phase](batch, {
     rods: batches.length > 1 ? `${getRodSize(batch.sizeId).label} rods` : 'rods',
     formatShortTime: (date) => formatApproximateTime(date, now),
@@ -77,11 +75,9 @@ export function describeSoakConflict({ conflict, weaveAt, earliestWeaveAt }, now
 
 /** Returns { text, advice, isOverdue } for the next thing to do. state is from buildSoakState. */
 export function describeSoakSummary(state, now) {
-  const { batches, weaveAt, conflict, earliestWeaveAt, isWeaving } = state;
+  const { batches, weaveAt, conflict, earliestWeaveAt } = state;
   if (batches.length === 0) return FRESH_MATERIAL_STEP;
-  if (isWeaving && UNRECORDED_PHASES.includes(findMostUrgentBatch(batches).phase)) {
-    return WEAVING_STEP;
-  }
+  if (batches.every(({ isTimeMissing }) => isTimeMissing)) return WEAVING_STEP;
   if (batches.some(({ record }) => record)) return describeUrgentBatch(batches, now);
   if (conflict) return describeSoakConflict(state, now);
   if (weaveAt) return describeUrgentBatch(batches, now);
@@ -99,7 +95,7 @@ export function describeUnusedBatch({ materialId, sizeId }) {
 
 /**
  * The timeline of one batch, as { title, at, detail, field, isRecorded }. field names the stored
- * instant that the step can edit. at is null for an overdue step, whose time is unknown.
+ * instant that the step can edit. at is null for a past step that was not recorded.
  */
 export function listBatchSteps(batch, now) {
   const { record, soakAt, bendTestAt, mellowAt, usableAt, useByAt, soakHourRange } = batch;
@@ -115,6 +111,7 @@ export function listBatchSteps(batch, now) {
   };
   const useByStep = { title: 'Use by', at: useByAt };
 
+  if (batch.isTimeMissing && !record) return [{ ...soakStep, at: null, field: 'soakedAt' }];
   if (record?.removedAt) {
     return [soakStep, { ...mellowStep, field: 'removedAt', isRecorded: true }, useByStep];
   }

@@ -27,3 +27,9 @@ it('names every loss of a finished project with an overdue soak', () => {
     'Any other status clears the finish date. Going back to Planned clears the soak times. Soaking starts the soak again from now.',
   );
 });
+
+it('names no soak loss for a change to finished', () => {
+  const project = buildProject({ status: 'inProgress', soak: SOAK });
+
+  expect(describeStatusChangeLoss(project, new Date('2027-01-11T11:00Z'), 'finished')).toBeNull();
+});

@@ -134,7 +134,7 @@ function StatusChangeNotice({ projectId, status }) {
   const { data: project } = useProject(projectId);
   const now = useCurrentTime();
   if (!project || project.status === status) return null;
-  return <FieldMessage tone="info" message={describeStatusChangeLoss(project, now)} />;
+  return <FieldMessage tone="info" message={describeStatusChangeLoss(project, now, status)} />;
 }
 
 const styles = StyleSheet.create({
