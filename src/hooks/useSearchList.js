@@ -15,7 +15,7 @@ const INITIAL_ROW_COUNT = 6;
 export function useSearchList() {
   const listRef = useRef(null);
   useScrollToTop(listRef);
-  const [isTyping, setIsTyping] = useState(false);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [listSize, measureList] = useElementSize();
   const [summarySize, measureSummary] = useElementSize();
   const summaryHeight = summarySize?.height ?? 0;
@@ -24,9 +24,14 @@ export function useSearchList() {
     listRef.current.scrollToOffset({ offset, animated: false });
   }
 
-  function startTyping() {
+  function startSearch() {
     scrollToOffset(summaryHeight);
-    setIsTyping(true);
+    setIsSearchFocused(true);
+  }
+
+  function endSearch() {
+    Keyboard.dismiss();
+    setIsSearchFocused(false);
   }
 
   return {
@@ -35,14 +40,14 @@ export function useSearchList() {
       // Without strictMode, FlatList wraps renderItem anew and re-renders every cell.
       strictMode: true,
       initialNumToRender: INITIAL_ROW_COUNT,
-      windowSize: isTyping ? WINDOW_SIZES.typing : WINDOW_SIZES.browsing,
+      windowSize: isSearchFocused ? WINDOW_SIZES.typing : WINDOW_SIZES.browsing,
       // Android's default detaches off-screen views, which would blur the search field.
       removeClippedSubviews: false,
       keyboardShouldPersistTaps: 'handled',
-      onScrollBeginDrag: Keyboard.dismiss,
+      onScrollBeginDrag: endSearch,
       onLayout: measureList,
     },
-    fieldProps: { onFocus: startTyping, onBlur: () => setIsTyping(false) },
+    fieldProps: { onFocus: startSearch, onBlur: () => setIsSearchFocused(false) },
     // Keeps the scroll offset valid for any row count, so that the search field does not move.
     minContentHeight: (listSize?.height ?? 0) + summaryHeight,
     measureSummary,

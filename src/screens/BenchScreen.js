@@ -23,7 +23,7 @@ export function BenchScreen() {
         layout={layout}
         preview={<BenchPreview isPinned={!layout.hasScrollingPreview} />}
         results={<BenchResults shouldFlagSpacing={!layout.hasPinnedPreview} />}
-        cuttingList={<BenchCuttingCard />}
+        cuttingCard={<BenchCuttingCard />}
       >
         <BenchFields isShapeInitiallyExpanded={layout.hasTallColumns} />
         {!layout.hasFooter && <BenchActions />}

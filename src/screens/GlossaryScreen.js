@@ -13,7 +13,7 @@ import {
 import { formatCount } from '../domain/text';
 import { useFavourites } from '../hooks/queries/useFavourites';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useGlossaryScroll } from '../hooks/useGlossaryScroll';
+import { useGlossaryList } from '../hooks/useGlossaryList';
 
 function mergeFilter(filter, changes) {
   return { ...filter, ...changes };
@@ -30,7 +30,7 @@ export function GlossaryScreen({ navigation }) {
 function FilteredGlossary({ navigation }) {
   const [filter, changeFilter] = useReducer(mergeFilter, DEFAULT_GLOSSARY_FILTER);
   const favourites = useFavourites();
-  const scroll = useGlossaryScroll();
+  const searchList = useGlossaryList();
   const terms = useMemo(
     () => filterGlossary(filter, favourites.termIds),
     [filter, favourites.termIds],
@@ -49,17 +49,17 @@ function FilteredGlossary({ navigation }) {
       title={title}
       hasLetters={!hasSearchQuery(filter)}
       favouriteTermIds={favourites.termIds}
-      scroll={scroll}
+      searchList={searchList}
       onOpenTerm={openTerm}
       header={
         <GlossaryHeader
           filter={filter}
           favourites={favourites}
-          fieldProps={scroll.fieldProps}
+          fieldProps={searchList.fieldProps}
           shouldShowParts={!isFiltered}
           onChangeFilter={changeFilter}
           onOpenTerm={openTerm}
-          onSummaryLayout={scroll.measureSummary}
+          onSummaryLayout={searchList.measureSummary}
         />
       }
       emptyState={

@@ -9,7 +9,7 @@ import { requireRecord, updateProjectInTransaction } from './transactionHelpers'
 export async function listProjects(adapters, filter) {
   const projects = await adapters.storage.projects.list(filter);
   const coverPhotoIds = projects.flatMap(({ coverPhotoId }) => coverPhotoId ?? []);
-  const photos = coverPhotoIds.length > 0 ? await adapters.storage.photos.listByIds(coverPhotoIds) : [];
+  const photos = await adapters.storage.photos.listByIds(coverPhotoIds);
   const coverPhotos = await addMissingFlag(adapters, photos);
   const coverPhotoById = new Map(coverPhotos.map((photo) => [photo.id, photo]));
   return projects.map((project) => ({

@@ -182,3 +182,12 @@ it('omits the status counts on a phone in landscape', async () => {
   expect(screen.getByRole('heading', { name: 'Your baskets' })).toBeOnTheScreen();
   expect(screen.queryByRole('group', { name: 'Finished: 1' })).not.toBeOnTheScreen();
 });
+
+it('keeps the search field when only the counts cannot be read', async () => {
+  const { adapters } = await renderApp({ projects: PROJECTS });
+  jest.spyOn(adapters.storage.projects, 'countByStatus').mockRejectedValue(new Error('I/O error'));
+
+  await openTab('Projects');
+
+  expect(screen.getByLabelText('Search names and notes')).toBeOnTheScreen();
+});

@@ -15,7 +15,8 @@ function createPhotoStore(executor) {
   return {
     ...store,
     list: (filter) => (filter ? selectPhotos('projectId = ?', [filter.projectId]) : store.list()),
-    listByIds: (photoIds) => selectPhotos(`id IN (${buildPlaceholders(photoIds)})`, photoIds),
+    listByIds: async (photoIds) =>
+      photoIds.length > 0 ? selectPhotos(`id IN (${buildPlaceholders(photoIds)})`, photoIds) : [],
   };
 }
 

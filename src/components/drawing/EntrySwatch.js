@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_THUMBNAIL_SIZE } from '../../domain/drawing/scene';
-import { createSwatchDesign, WEAVE_CLOSE_UP } from '../../domain/drawing/swatchDesign';
+import { createSwatchDesign, WEAVE_CROP_RATIOS } from '../../domain/drawing/swatchDesign';
 import { radii } from '../../styles/metrics';
 import { BasketThumbnail } from './BasketThumbnail';
 
@@ -12,8 +12,8 @@ export function EntrySwatch({ entry, size }) {
     return <BasketThumbnail design={design} size={size} />;
   }
 
-  const { left, top, side } = WEAVE_CLOSE_UP;
-  const viewBox = [left, top, side, side].map((ratio) => ratio * size).join(' ');
+  const { left, top, width } = WEAVE_CROP_RATIOS;
+  const viewBox = [left, top, width, width].map((ratio) => ratio * size).join(' ');
   return (
     <View style={styles.frame}>
       <BasketThumbnail design={design} size={size} viewBox={viewBox} />

@@ -36,13 +36,13 @@ function useRowRenderer(favouriteTermIds, onOpenTerm) {
   );
 }
 
-/** scroll comes from useGlossaryScroll. hasLetters adds sticky letters and the jump index. */
+/** searchList comes from useGlossaryList. hasLetters adds sticky letters and the jump index. */
 export function GlossaryList({
   terms,
   title,
   hasLetters,
   favouriteTermIds,
-  scroll,
+  searchList,
   header,
   emptyState,
   onOpenTerm,
@@ -50,7 +50,7 @@ export function GlossaryList({
   const styles = useStyles();
   const fontScale = useFontScale();
   const renderRow = useRowRenderer(favouriteTermIds, onOpenTerm);
-  const { listProps, measureHeader, minContentHeight, getItemLayout } = scroll;
+  const { listProps, measureHeader, minContentHeight, getItemLayout } = searchList;
   const rows = useMemo(
     () => buildGlossaryRows(terms, { hasLetters, ...calculateRowHeights(fontScale) }),
     [terms, hasLetters, fontScale],
@@ -84,8 +84,8 @@ export function GlossaryList({
       {letterRows.length > 1 && (
         <LetterIndex
           letterRows={letterRows}
-          onSelectRow={scroll.scrollToRow}
-          onSelectTop={scroll.scrollToTop}
+          onSelectRow={searchList.scrollToRow}
+          onSelectTop={searchList.scrollToTop}
         />
       )}
     </>

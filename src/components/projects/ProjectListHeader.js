@@ -9,9 +9,10 @@ import { ProjectListSummary } from './ProjectListSummary';
 const STATUS_OPTIONS = [{ id: null, name: 'All' }, ...PROJECT_STATUSES];
 
 export function ProjectListHeader({ fieldProps, onSummaryLayout }) {
-  const { filter, setFilter, countByStatus, isLogEmpty, isFiltered, hasFailed } =
+  const { projects, filter, setFilter, countByStatus, isLogEmpty, isFiltered, hasFailed } =
     useProjectListState();
-  const hasFilters = isFiltered || !(isLogEmpty || hasFailed);
+  const isLogUnreadable = hasFailed && !projects;
+  const hasFilters = isFiltered || !(isLogEmpty || isLogUnreadable);
 
   return (
     <>

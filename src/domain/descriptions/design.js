@@ -39,6 +39,11 @@ export function formatLengthByWidth(design, units) {
   return `${formatLengthByWidthValue(design, units)} ${units}`;
 }
 
+/** What diameterMm means for a form that has no single diameter; otherwise undefined. */
+export function describeDiameter({ form }) {
+  return form === 'oval' || form === 'square' ? '(length + width) ÷ 2' : undefined;
+}
+
 export function describeShapeAndFinish(design, units) {
   const rimDiameter = formatLength(design.diameterMm + design.flareMm, units);
   const sides = design.flareMm === 0 ? 'Straight sides' : `Rim ${rimDiameter}`;

@@ -7,7 +7,6 @@ const TERM_GROUPS = Object.fromEntries(
   [...TERM_CATEGORIES, ...TERM_TOPICS].map((group) => [group.id, group]),
 );
 
-/** category is only a grouping, and not the type of the term. */
 export function listTermLabels({ topic, category }) {
   const categoryLabel = `Filed under ${TERM_GROUPS[category].pluralName}`;
   return topic ? [TERM_GROUPS[topic].name, categoryLabel] : [categoryLabel];

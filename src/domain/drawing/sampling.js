@@ -10,6 +10,7 @@ export function mapIndexes(count, getValue) {
 
 /** Returns stepCount + 1 values: both ends of the range are sampled. */
 export function sampleRange({ start, end }, stepCount, getValue) {
+  // Inlines mapIndexes and interpolate, which saves an interpreter two calls for each value.
   const values = [];
   for (let index = 0; index <= stepCount; index += 1) {
     values.push(getValue(start + (end - start) * (index / stepCount)));

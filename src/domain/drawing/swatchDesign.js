@@ -16,7 +16,7 @@ const SWATCH_DESIGN = {
 const SIDING_HEIGHT_MM = 92;
 
 /** A square that lies within the front wall of a swatch, in ratios of the canvas size. */
-export const WEAVE_CLOSE_UP = { left: 0.25, top: 0.38, side: 0.48 };
+export const WEAVE_CROP_RATIOS = { left: 0.25, top: 0.38, width: 0.48 };
 
 export function createSwatchDesign(entry) {
   const field = entry.kind === 'material' ? 'materialId' : 'structureId';

@@ -11,11 +11,11 @@ import {
 import {
   fillField,
   fillSearch,
-  muteConsoleErrors,
   OPEN_PROJECT_STEPS,
   pressButton,
   pressByRole,
   stubAdapters,
+  suppressConsoleErrors,
 } from './steps';
 
 const openProjects = pressByRole('tab', 'Projects');
@@ -170,7 +170,7 @@ const RENDER_ERROR_SCENE = {
   records: buildProjectRecords(),
   // Project Detail throws when it renders a project without a cuttingList.
   stubs: { 'storage.projects.get': { value: buildProject({ cuttingList: null }) } },
-  steps: [muteConsoleErrors(), ...OPEN_PROJECT_STEPS],
+  steps: [suppressConsoleErrors(), ...OPEN_PROJECT_STEPS],
   expectedText: 'This page could not be shown',
 };
 

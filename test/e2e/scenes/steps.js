@@ -24,7 +24,7 @@ export function stubAdapters(stubs) {
 }
 
 /** React logs every error that a boundary catches, and the page fixture fails on a logged error. */
-export function muteConsoleErrors() {
+export function suppressConsoleErrors() {
   return (page) =>
     page.evaluate(() => {
       console.error = () => {};

@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 
 const LINE_HEIGHT = 28;
 const COLLAPSED_LINE_COUNT = 6;
-// More than COLLAPSED_LINE_COUNT lines hold at the widest layout, so "Show all" always adds text.
+// Exceeds what COLLAPSED_LINE_COUNT lines can hold, so that "Show all" always adds text.
 const MAX_SHORT_NOTES_LENGTH = 600;
 const EMPTY_TEXT = 'Nothing yet. Note what you would keep or change next time.';
 

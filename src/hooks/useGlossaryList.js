@@ -2,7 +2,7 @@ import { useElementSize } from './useElementSize';
 import { useSearchList } from './useSearchList';
 
 /** Extends useSearchList with the positions of glossary rows, which start below the header. */
-export function useGlossaryScroll() {
+export function useGlossaryList() {
   const { scrollToOffset, ...searchList } = useSearchList();
   const [headerSize, measureHeader] = useElementSize();
   const headerHeight = headerSize?.height ?? 0;
