@@ -84,11 +84,7 @@ export function NumberStepper({
             style={[styles.input, { width: inputWidth }]}
             {...inputProps}
           />
-          {format.unit ? (
-            <Text preset="caption" style={styles.unit}>
-              {format.unit}
-            </Text>
-          ) : null}
+          {format.unit ? <Text preset="caption">{format.unit}</Text> : null}
         </View>
         <View style={[styles.controls, hasSlider && styles.fullWidth]}>
           <StepButton direction={-1} {...buttonProps} />
@@ -140,21 +136,17 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: spacing.sm,
   },
   text: { flexShrink: 1 },
-  // The negative margin keeps the input's touch target without making the row taller.
-  value: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // The negative margins keep the touch target without making the row taller. They are not on
+  // value, because Yoga ignores margins when it centres a child of a wrapping row.
+  input: {
     marginTop: -spacing.md,
     marginBottom: -spacing.sm,
-  },
-  input: {
     padding: 0,
     textAlign: 'right',
     fontFamily: textPresets.title.fontFamily,
     fontSize: textPresets.title.fontSize,
   },
-  unit: { paddingTop: spacing.xs },
   controls: { flexDirection: 'row', gap: spacing.xs },
   fullWidth: { width: '100%' },
   stepButton: { ...buildControlOutline(colors), backgroundColor: colors.background },
