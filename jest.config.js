@@ -4,7 +4,7 @@ function createPhoneProject(platform, testDirectories) {
     preset: `jest-expo/${platform}`,
     testMatch: testDirectories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpNativeMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpPhoneTests.js'],
   };
 }
 
@@ -13,6 +13,7 @@ module.exports = {
   maxWorkers: '100%',
   // The first test of a cold run includes transforming React Native's lazily loaded modules.
   testTimeout: 60_000,
+  testSequencer: '<rootDir>/test/helpers/sequencer.js',
   projects: [
     {
       displayName: 'node',
