@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { max as findLatestDate } from 'date-fns/max';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { listSoakDurations, scheduleBatch } from './soakSchedule';
 
@@ -99,7 +100,7 @@ export function buildSoakState(project, now) {
     isWeaving,
     weaveAt,
     conflict,
-    earliestWeaveAt: roundToNearestMinutes(earliestAt, SUGGESTION_ROUNDING),
+    earliestWeaveAt: roundToNearestMinutes(startOfMinute(earliestAt), SUGGESTION_ROUNDING),
     batches: batches.map((batch) => ({
       ...batch,
       isTimeMissing: isWeaving && UNRECORDED_PHASES.includes(batch.phase),

@@ -41,7 +41,9 @@ export function findStageIndex(stages, stageId) {
 export function listStageFractions(stages, currentIndex) {
   return stages.map(({ roundCount, plannedRoundCount }, index) => {
     if (index < currentIndex) return 1;
-    return plannedRoundCount ? Math.min(1, roundCount / plannedRoundCount) : 0;
+    if (plannedRoundCount) return Math.min(1, roundCount / plannedRoundCount);
+    // A revisited stage stays complete if rounds have been woven on top of it.
+    return stages.slice(index).some((stage) => stage.roundCount > 0) ? 1 : 0;
   });
 }
 

@@ -3,7 +3,7 @@ import { use, useCallback } from 'react';
 
 import { ToastPositionContext } from '../context/ToastContext';
 
-/** Shows toasts at the top of the window while the calling screen has focus. */
+/** Shows toasts under the header while the calling screen has focus. */
 export function useToastAtTop() {
   const setIsAtTop = use(ToastPositionContext);
   useFocusEffect(

@@ -66,7 +66,7 @@ it('shows the shortfall on the row of stakes that are too short', async () => {
 it('rounds the shortfall to a quarter inch when units is in', async () => {
   await openBenchCuttingList({ design: { rounds: 130 }, settings: { units: 'in' } });
 
-  expect(screen.getByText('Rods about 3 in too short')).toBeOnTheScreen();
+  expect(screen.getByText('Usable length about 3 in too short')).toBeOnTheScreen();
 });
 
 it('joins a number to its unit with a no-break space', async () => {
@@ -98,7 +98,7 @@ it('saves the bench design as a project', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('heading', { name: 'Shopper' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Cutting list, Whole basket: 140' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Cutting list, 140 rods in all' })).toBeOnTheScreen();
 });
 
 it("shows a project's saved list even when its materialId is unknown", async () => {

@@ -27,7 +27,7 @@ it('shows the topic and the first sentence of the definition in a row', async ()
   await renderGlossary();
 
   expect(screen.getByRole('button', { name: 'Back, Material' })).toHaveTextContent(
-    'Back · Material The outside of a rod’s natural curve.',
+    'Back (material) The outside of a rod’s natural curve.',
   );
 });
 

@@ -135,7 +135,7 @@ describe('planned against actual', () => {
     await pressButton('Save');
 
     expect(
-      screen.getByLabelText('Siding height, 243 mm, Planned 264 mm, 8% shorter'),
+      screen.getByLabelText('Siding height, 243 mm, 8% shorter. Planned 264 mm'),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Siding rods, Not recorded, Planned 58')).toBeOnTheScreen();
     expect(screen.getByText('6 h 30 min')).toBeOnTheScreen();

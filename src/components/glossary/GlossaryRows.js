@@ -46,7 +46,7 @@ export const TermRow = memo(function TermRow({
   const styles = useStyles();
   const kind = describeTermKind(term);
   // With large text the kind would take the definition's lines.
-  const kindText = useIsLargeText() || kind === term.term ? '' : ` · ${kind}`;
+  const kindText = useIsLargeText() || kind === term.term ? '' : ` (${kind.toLowerCase()})`;
   return (
     <View style={[styles.row, { minHeight: height }]}>
       <FavouriteStar

@@ -28,6 +28,8 @@ export function Button({
   const styles = useStyles();
   const { colors } = useAppearance();
   const isLargeText = useIsLargeText();
+  const hasIcon = Boolean(icon) && !isBusy && !isLargeText;
+  const isCentered = !(detail && hasIcon);
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -38,13 +40,13 @@ export function Button({
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && !isLargeText ? <Icon name={icon} size={20} color={color} /> : null}
+      {hasIcon && <Icon name={icon} size={20} color={color} />}
       <View style={styles.labels}>
-        <Text preset="button" color={color} isCentered={!detail}>
+        <Text preset="button" color={color} isCentered={isCentered}>
           {label}
         </Text>
         {detail ? (
-          <Text preset="caption" color="textSecondary">
+          <Text preset="caption" color="textSecondary" isCentered={isCentered}>
             {detail}
           </Text>
         ) : null}

@@ -14,6 +14,7 @@ const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10_000;
 // Clears the tab bar, and a footer or floating button above it.
 const BOTTOM_OFFSET = 148;
+const HEADER_CLEARANCE = sizes.touchTarget + spacing.sm;
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
@@ -39,9 +40,10 @@ function Toast({ message, tone = 'primary', action, isAtTop, onDismiss }) {
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const { foreground, background } = tones[tone];
+  const topOffset = isAtTop ? HEADER_CLEARANCE : spacing.xs;
   const position =
     useIsKeyboardVisible() || isAtTop
-      ? { top: insets.top + spacing.xs }
+      ? { top: insets.top + topOffset }
       : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   function runAction() {

@@ -46,7 +46,7 @@ export function ActualsCard({ project }) {
 }
 
 function toValueItem({ label, planned, actual, difference }) {
-  const note = [planned && `Planned ${planned}`, difference].filter(Boolean).join(', ');
+  const note = [difference, planned && `Planned ${planned}`].filter(Boolean).join('. ');
   return { label, value: actual ?? 'Not recorded', note };
 }
 

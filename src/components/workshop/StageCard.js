@@ -23,9 +23,9 @@ export const StageCard = memo(function StageCard({ project, stageId }) {
           <Divider />
           <View>
             {rods.map(({ quantity, detail }) => (
-              <Text key={detail} preset="caption" color="textSecondary">
+              <Text key={detail} preset="caption">
                 <Text preset="captionStrong">{quantity}</Text>
-                {` · ${detail}`}
+                <Text preset="caption" color="textSecondary">{` · ${detail}`}</Text>
               </Text>
             ))}
           </View>

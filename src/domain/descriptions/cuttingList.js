@@ -66,7 +66,7 @@ const STAGE_DESCRIBERS = {
 export function describeCuttingRow(row, units) {
   const shortfall =
     row.shortfallMm > 0
-      ? `Rods about ${formatExpectedLength(Math.ceil(row.shortfallMm), units)} too short`
+      ? `Usable length about ${formatExpectedLength(Math.ceil(row.shortfallMm), units)} too short`
       : null;
   return { ...STAGE_DESCRIBERS[row.stage](row, units), shortfall };
 }

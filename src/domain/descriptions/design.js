@@ -41,7 +41,7 @@ export function formatLengthByWidth(design, units) {
 
 /** What diameterMm means for a form that has no single diameter; otherwise undefined. */
 export function describeDiameter({ form }) {
-  return form === 'oval' || form === 'square' ? '(length + width) ÷ 2' : undefined;
+  return form === 'oval' || form === 'square' ? 'on average' : undefined;
 }
 
 export function describeShapeAndFinish(design, units) {
@@ -84,7 +84,10 @@ function listSizeSettings(design, units) {
   if (hasCircularBase(design)) return diameters;
 
   return [
-    ...diameters.map(({ label, value }) => ({ label, value: `${value} on average` })),
+    ...diameters.map(({ label, value }) => ({
+      label,
+      value: `${value} ${describeDiameter(design)}`,
+    })),
     { label: 'Base size', value: formatBaseSize(design, units) },
     { label: 'Rim size', value: formatRimSize(design, units) },
   ];

@@ -63,8 +63,9 @@ function layOutBaseDimension(scene, label, canvas) {
   const lines = isInline
     ? [createLine(left, y, left + armLength, y), createLine(right - armLength, y, right, y)]
     : [createLine(left, y, right, y)];
+  const isTooShort = isInline ? armLength < 0 : right - left < MIN_LINE_LENGTH;
   return {
-    lines: isInline && armLength < 0 ? [] : [...ticks, ...lines],
+    lines: isTooShort ? [] : [...ticks, ...lines],
     label: positionLabel(label, isInline ? left + armLength : left - label.width, y, canvas.height),
   };
 }

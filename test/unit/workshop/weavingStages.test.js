@@ -37,6 +37,13 @@ it('keeps the fraction of a later stage when an earlier one is revisited', () =>
   expect(listStageFractions(stages, 2)).toEqual([1, 1, 1, 0.25, 0, 0, 0]);
 });
 
+it('keeps the base and stakes complete when they are revisited after the upsett', () => {
+  const roundCounts = { upsett: 2, siding: 0, topWale: 0 };
+  const stages = buildStages({ weavingProgress: { stageId: 'base', roundCounts } });
+
+  expect(listStageFractions(stages, 0)).toEqual([1, 1, 0.5, 0, 0, 0, 0]);
+});
+
 it('lists the sticks and weavers of the base', () => {
   expect(describeStage(buildProject(), 'base', 'mm').rods).toEqual([
     { quantity: '6 base sticks, 5 ft', detail: expect.stringContaining('325 mm') },

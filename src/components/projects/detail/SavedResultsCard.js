@@ -17,7 +17,7 @@ export function SavedResultsCard({ project }) {
   const { units } = useSettings();
   return (
     <Card title="Saved results">
-      <ResultsStrip results={project} style={styles.strip} />
+      <ResultsStrip results={project} stakeCount={project.stakes} style={styles.strip} />
       <Text preset="caption" color="textSecondary">
         Total counts the stakes and siding only.
       </Text>
