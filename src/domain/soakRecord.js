@@ -42,18 +42,18 @@ export function validateBatchTimes({ soakedAt, removedAt }, now) {
   return removedAt && removedAt < soakedAt ? 'The rods cannot come out before they went in.' : null;
 }
 
-export function isSoakActive(project, now) {
-  return buildSoakState(project, now).batches.some(
-    (batch) => batch.record && !isBatchOverdue(batch),
-  );
+/** Whether a change to 'soaking' records new times. */
+export function shouldStartSoak(project, now) {
+  if (!isKnownDesign(project) || !isSoakRequired(project)) return false;
+
+  // Reverting an accidental status change must not restart an active soak.
+  const { batches } = buildSoakState(project, now);
+  return !batches.some((batch) => batch.record && !isBatchOverdue(batch));
 }
 
 function startSoak(project, now) {
-  // Reverting an accidental status change must not restart an active soak.
-  if (isSoakActive(project, now)) return project.soak;
-
-  const { weaveAt } = buildSoakState(project, now);
-  const hasPlan = weaveAt !== null && weaveAt > now;
+  const { weaveAt } = project.soak ?? EMPTY_SOAK;
+  const hasPlan = weaveAt !== null && new Date(weaveAt) > now;
   const durations = listSoakDurations(project);
   const longestHours = durations[0].soakHourRange.max;
   // A shorter soak starts later, so that its rods keep until the others are usable. Without a
@@ -61,7 +61,7 @@ function startSoak(project, now) {
   const shouldStartNow = ({ soakHourRange, mellowHours }) =>
     longestHours - soakHourRange.max <= (hasPlan ? 0 : mellowHours);
   return {
-    weaveAt: hasPlan ? project.soak.weaveAt : null,
+    weaveAt: hasPlan ? weaveAt : null,
     batches: durations
       .filter(shouldStartNow)
       .map(({ sizeId }) => buildBatchRecord(project, { sizeId, soakedAt: now })),
@@ -70,7 +70,7 @@ function startSoak(project, now) {
 
 /** Returns project with soak.batches recorded for 'soaking' and cleared for 'planned'. */
 export function applyStatusToSoak(project, status, now) {
-  if (status === 'soaking' && isKnownDesign(project) && isSoakRequired(project)) {
+  if (status === 'soaking' && shouldStartSoak(project, now)) {
     return { ...project, soak: startSoak(project, now) };
   }
   if (status === 'planned' && project.soak) {

@@ -1,6 +1,6 @@
 import { isKnownDesign } from '../design';
 import { PROJECT_STATUSES } from '../projectStatus';
-import { isSoakActive } from '../soakRecord';
+import { shouldStartSoak } from '../soakRecord';
 import { isSoakRequired } from '../soakSchedule';
 import { describeWeave } from './design';
 
@@ -26,11 +26,7 @@ export function suggestNextStatus(project) {
 export function describeStatusChangeLoss(project, now, nextStatus) {
   const isPossible = (status) => status !== project.status && status === (nextStatus ?? status);
   const hasSoakTimes = project.soak?.batches.length > 0;
-  const hasStaleSoak =
-    hasSoakTimes &&
-    isKnownDesign(project) &&
-    isSoakRequired(project) &&
-    !isSoakActive(project, now);
+  const hasStaleSoak = hasSoakTimes && shouldStartSoak(project, now);
   const sentences = [
     project.finishedAt && 'Any other status clears the finish date.',
     hasSoakTimes && isPossible('planned') && 'Going back to Planned clears the soak times.',

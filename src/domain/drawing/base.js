@@ -1,6 +1,7 @@
+import { listIntegers } from '../arrays';
 import { FULL_RANGE } from './outline';
 import { createCurve, createPolyline, createVertex } from './pathData';
-import { mapIndexes, sampleRange } from './sampling';
+import { sampleRange } from './sampling';
 import { createStraightRod, getStakeWidth } from './stakes';
 import { getRulingVertex, getSurfacePoint, sampleRulings } from './surface';
 import { WEAVE_PATTERNS } from './weavePatterns';
@@ -116,12 +117,12 @@ export function buildSlathSticks(scene) {
   const halfWidthMm = shape.widthMm * SLATH_RATIOS.sticks;
   const halfLengthMm = halfWidthMm + getSpineHalfLength(shape);
   const stickMm = halfWidthMm / SLATH_STICK_COUNT;
-  return mapIndexes(SLATH_STICK_COUNT, (index) => {
+  return listIntegers(0, SLATH_STICK_COUNT).flatMap((index) => {
     const sides = [index, index + 1].map((side) => side * stickMm - halfWidthMm / 2);
     return [
       createBaseRectangle(scene, sides, [-halfWidthMm, halfWidthMm]),
       createBaseRectangle(scene, [-halfLengthMm, -halfWidthMm / 2], sides),
       createBaseRectangle(scene, [halfWidthMm / 2, halfLengthMm], sides),
     ];
-  }).flat();
+  });
 }

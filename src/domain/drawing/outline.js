@@ -1,4 +1,5 @@
-import { mapIndexes, resamplePolyline, sampleRange } from './sampling';
+import { listIntegers } from '../arrays';
+import { resamplePolyline, sampleRange } from './sampling';
 
 const QUADRANT_STEP_COUNT = 24;
 const CORNER_STEP_COUNT = 18;
@@ -26,7 +27,7 @@ export function traceOutline(shape) {
   const mirroredQuadrant = quadrant.map(({ x, y }) => ({ x: -x, y })).reverse();
   const frontHalf = [...quadrant, ...mirroredQuadrant.slice(1, -1)];
   const points = [...frontHalf, ...frontHalf.map(({ x, y }) => ({ x: -x, y: -y }))];
-  return mapIndexes(points.length + 1, (index) => {
+  return listIntegers(0, points.length + 1).map((index) => {
     const { x, y } = points[index % points.length];
     const previous = points[(index + points.length - 1) % points.length];
     const next = points[(index + 1) % points.length];

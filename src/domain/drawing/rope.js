@@ -1,7 +1,8 @@
 // Borders and handles are ropes: strands that cross a centre line diagonally and tile its width.
+import { listIntegers } from '../arrays';
 import { clampToRange, roundToMultiple } from '../numbers';
 import { createVertex } from './pathData';
-import { getNoise, mapIndexes } from './sampling';
+import { getNoise } from './sampling';
 import { buildRodPaths } from './shading';
 
 export const TWIST_PROFILE = {
@@ -47,7 +48,7 @@ export function buildRopeStrands({ points, radius, profile, isClosed, getBrightn
     return createVertex(frame.x + frame.normalX * distance, frame.y + frame.normalY * distance);
   }
 
-  return mapIndexes(stepCount / stride + (isClosed ? 0 : 1), (strandIndex) => {
+  return listIntegers(0, stepCount / stride + (isClosed ? 0 : 1)).map((strandIndex) => {
     const middleIndex = strandIndex * stride;
     const traceEdge = (offsets) =>
       offsets.map((offset, index) => getVertex(middleIndex - middleOffset + index, offset));

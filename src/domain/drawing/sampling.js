@@ -2,15 +2,9 @@ export function interpolate(start, end, ratio) {
   return start + (end - start) * ratio;
 }
 
-export function mapIndexes(count, getValue) {
-  const values = [];
-  for (let index = 0; index < count; index += 1) values.push(getValue(index));
-  return values;
-}
-
 /** Returns stepCount + 1 values: both ends of the range are sampled. */
 export function sampleRange({ start, end }, stepCount, getValue) {
-  // Inlines mapIndexes and interpolate, which saves an interpreter two calls for each value.
+  // A plain loop without interpolate saves an interpreter two calls for each value.
   const values = [];
   for (let index = 0; index <= stepCount; index += 1) {
     values.push(getValue(start + (end - start) * (index / stepCount)));

@@ -1,5 +1,6 @@
+import { listIntegers } from '../arrays';
 import { createPolyline, createVertex } from './pathData';
-import { getNoise, mapIndexes } from './sampling';
+import { getNoise } from './sampling';
 import { getRuling, getRulingPoint } from './surface';
 
 const MIN_STAKE_WIDTH = 1.3;
@@ -27,7 +28,7 @@ export function createStraightRod(start, end, startWidth, endWidth = startWidth)
 
 export function listStakeIndexes({ start, end }, stakeCount) {
   const firstIndex = Math.ceil(start * stakeCount);
-  return mapIndexes(Math.ceil(end * stakeCount) - firstIndex, (offset) => firstIndex + offset);
+  return listIntegers(firstIndex, Math.ceil(end * stakeCount) - firstIndex);
 }
 
 export function buildStakes(scene, range, stakeCount) {

@@ -83,7 +83,7 @@ export async function openScene(page, scene, { fontScale = 1 } = {}) {
   const subject = page.getByText(expectedText).filter({ visible: true }).last();
   await expect(subject).toBeVisible();
   // Scrolling to a sheet that is still opening would leave its container scrolled.
-  if (steps.length === 0) await waitUntilStable(page);
+  await waitUntilStable(page);
   await subject.scrollIntoViewIfNeeded();
   await waitUntilStable(page);
 }

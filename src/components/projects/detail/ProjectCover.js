@@ -16,12 +16,12 @@ const DRAWING_HEIGHT_RATIO = 0.5;
 /** The cover photo, or the drawing for a project that has no photo. */
 export function ProjectCover({ project }) {
   const { units } = useSettings();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const [size, measureElement] = useElementSize();
   if (project.coverPhotoId) return <CoverPhoto project={project} />;
   if (!isKnownDesign(project)) return null;
 
-  const shortSide = Math.min(window.width, window.height, sizes.contentMaxWidth);
+  const shortSide = Math.min(windowSize.width, windowSize.height, sizes.contentMaxWidth);
   const height = Math.max(MIN_DRAWING_HEIGHT, shortSide * DRAWING_HEIGHT_RATIO);
   return (
     <Card isFlush>
