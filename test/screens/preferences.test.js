@@ -4,6 +4,7 @@ import { createDiskFullError } from '../fakes/errors';
 import { buildPhoto, buildProject } from '../helpers/buildProject';
 import {
   changeText,
+  fireAndFlush,
   pressButton,
   pressByRole,
   selectOption,
@@ -118,6 +119,16 @@ it('keeps the dialog open on Cancel while the deletion runs', async () => {
   await pressButton('Cancel');
 
   expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
+it('keeps the dialog open on Android back while the deletion runs', async () => {
+  const { adapters } = await renderApp();
+  adapters.storage.compact = () => new Promise(() => {});
+  await confirmDeletion('DELETE');
+
+  await fireAndFlush(screen.getByText('Delete all data?'), 'requestClose');
+
+  expect(screen.getByText('Delete all data?')).toBeOnTheScreen();
 });
 
 it('reports a failed deletion inside the dialog', async () => {

@@ -1,7 +1,9 @@
 import { buildCuttingList } from '../../../src/domain/cuttingList';
 import { buildSoakSchedule } from '../../../src/domain/soakSchedule';
+import { buildSoakState } from '../../../src/domain/soakState';
 import { assertProperty } from '../../helpers/assertProperty';
 import { buildDesign } from '../../helpers/buildDesign';
+import { buildProject } from '../../helpers/buildProject';
 import { designArbitrary } from '../../helpers/designArbitrary';
 import { runInTimeZone } from '../../helpers/timeZone';
 
@@ -83,4 +85,10 @@ it('counts elapsed hours across the start of summer time', () => {
   );
 
   expect(soakAt).toEqual(new Date('2027-03-24T08:00:00Z'));
+});
+
+it('ignores seconds when rounding earliestWeaveAt up to a quarter hour', () => {
+  const { earliestWeaveAt } = buildSoakState(buildProject(), new Date('2027-01-09T10:00:20Z'));
+
+  expect(earliestWeaveAt).toEqual(new Date('2027-01-10T00:00Z'));
 });
